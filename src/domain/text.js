@@ -1,0 +1,26 @@
+// The server loads this file with plain Node, so it imports nothing.
+
+/** Text as it is stored: NFC, trimmed, with any run of blanks or control characters as one space. */
+export const cleanText = text =>
+  text
+    .normalize('NFC')
+    // eslint-disable-next-line no-control-regex
+    .replace(/[\s\u0000-\u001f\u007f-\u009f\u200b]+/g, ' ')
+    .trim();
+
+/** Two terms are the same word when their keys match. Accents count. */
+export const termKey = term => cleanText(term).toLowerCase().replace(/’/g, "'");
+
+/** The key of a search, in which accents do not count. */
+export const searchKey = text =>
+  termKey(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+
+/** 12345 as "12,345". */
+export const formatCount = count =>
+  String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+/** "1 word", "1,200 words". */
+export const countOf = (count, noun) =>
+  `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
