@@ -1,0 +1,2 @@
+export const readAsset = async asset =>
+  new Uint8Array(await asset.file.arrayBuffer());

@@ -1,0 +1,97 @@
+import {
+  ImportError,
+  NO_WORDS,
+  UNREADABLE,
+} from '../../domain/import/ImportError';
+import {layoutOf, wordRowsOf} from '../../domain/import/layoutOf';
+import {
+  MAX_BYTES,
+  MAX_ROWS,
+  tooManyBytes,
+  tooManyRows,
+} from '../../domain/import/limits';
+import {filledColumns} from '../../domain/import/table';
+import {decodeText} from './decodeText';
+
+// The parsers load on demand. Nothing that they import may reach zod, which
+// Metro would then move into the start-up bundle.
+const loadCsvParser = async () => (await import('./parseCsv')).parseCsv;
+const loadWorkbookParser = async () =>
+  (await import('./parseWorkbook')).parseWorkbook;
+
+const readText = async bytes => (await loadCsvParser())(decodeText(bytes));
+
+const readWorkbook = async bytes => {
+  const {rows} = (await loadWorkbookParser())(bytes);
+  const [column, ...otherColumns] = filledColumns(rows);
+  if (otherColumns.length > 0) {
+    return {rows};
+  }
+  // Excel leaves a CSV in one column when it expects another separator.
+  const table = (await loadCsvParser())(
+    rows.map(row => row.cells[column].replace(/[\r\n]/g, ' ')).join('\n'),
+  );
+  return {
+    ...table,
+    rows: table.rows.map(row => ({...row, line: rows[row.line - 1].line})),
+  };
+};
+
+const readerFor = name => {
+  if (/\.(csv|tsv|txt)$/i.test(name)) {
+    return readText;
+  }
+  if (/\.xlsx?$/i.test(name)) {
+    return readWorkbook;
+  }
+  throw new ImportError(
+    UNREADABLE,
+    'Only .csv, .tsv, .txt, .xlsx and .xls files can be imported. Export your words in one of these formats.',
+  );
+};
+
+const checkSize = size => {
+  if (size > MAX_BYTES) {
+    throw tooManyBytes();
+  }
+};
+
+const checkShape = table => {
+  const rowCount = wordRowsOf(table).length;
+  if (rowCount > MAX_ROWS) {
+    throw tooManyRows();
+  }
+  if (rowCount === 0) {
+    throw new ImportError(
+      NO_WORDS,
+      'The file has no rows of words. Put each word in the first column and its translation in the second.',
+    );
+  }
+  if (layoutOf(table).translationColumn === undefined) {
+    throw new ImportError(
+      NO_WORDS,
+      'The file has only one column. Put each translation in a second column, or after a comma, semicolon or tab.',
+    );
+  }
+};
+
+/** Reads a picked file into a table, or throws an ImportError. */
+export const readTable = async file => {
+  const read = readerFor(file.name);
+  checkSize(file.size);
+  try {
+    const bytes = await file.readBytes();
+    // Some Android file providers report no size.
+    checkSize(bytes.length);
+    const table = await read(bytes);
+    checkShape(table);
+    return table;
+  } catch (error) {
+    throw error instanceof ImportError
+      ? error
+      : new ImportError(
+          UNREADABLE,
+          'The file or its reader could not be loaded. Check your connection, or save the file on this device, and try again.',
+        );
+  }
+};
