@@ -1,0 +1,42 @@
+import {describeDue} from './days';
+import {countOf, formatCount} from './text';
+
+/** What is coming, from the counts on Home: "3 more in 10 min · 12 tomorrow". */
+export const describeOutlook = (counts, now) => {
+  const {laterToday, lastDueToday, tomorrow, nextDueAt} = counts;
+  const soon = [
+    laterToday > 0 &&
+      `${formatCount(laterToday)} more ${describeDue(lastDueToday, now)}`,
+    tomorrow > 0 && `${formatCount(tomorrow)} tomorrow`,
+  ].filter(Boolean);
+  if (soon.length > 0) {
+    return soon.join(' · ');
+  }
+  return nextDueAt === null
+    ? null
+    : `Next review ${describeDue(nextDueAt, now)}`;
+};
+
+/** Why a plan has nothing to study, and when it next will. */
+export const describeRest = ({unseenCount, nextDueAt}, now) =>
+  [
+    unseenCount > 0
+      ? 'Nothing is due here, and today’s new words are used up.'
+      : 'Nothing is due here, and you have started every word.',
+    nextDueAt === null
+      ? 'More new words tomorrow.'
+      : `The next word is due ${describeDue(nextDueAt, now)}.`,
+  ].join(' ');
+
+/** What a plan holds: "3 due · 20 new". */
+export const describePlan = ({dueCount, newCount}) =>
+  [
+    dueCount > 0 && `${formatCount(dueCount)} due`,
+    newCount > 0 && `${newCount} new`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+/** "A2 · 24 words". */
+export const describeList = ({level, count}) =>
+  [level, countOf(count, 'word')].filter(Boolean).join(' · ');
