@@ -1,31 +1,31 @@
-// Gives each new word its id and rewrites content files with one word a line.
+// Gives each new word its id, rewrites content files with one word a line, and renews the manifest.
 // Usage: node scripts/formatContent.js [file...]   (default: every topic and catalog list)
 const {randomUUID} = require('node:crypto');
 const fs = require('node:fs');
-const path = require('node:path');
+const {MANIFEST, buildManifest, filesIn, readJson} = require('./contentFiles');
 
-const CONTENT = path.join(__dirname, '../src/content');
-
-const filesIn = folder =>
-  fs
-    .readdirSync(path.join(CONTENT, folder))
-    .filter(name => name.endsWith('.json'))
-    .map(name => path.join(CONTENT, folder, name));
-
-const format = file => {
-  const {words, ...head} = JSON.parse(fs.readFileSync(file, 'utf8'));
-  const isTopic = 'sortOrder' in head;
-  const rows = words.map(word =>
-    JSON.stringify(isTopic ? {id: randomUUID(), ...word} : word),
-  );
+const writeRows = (file, head, key, rows) => {
   const fields = Object.entries(head).map(
-    ([key, value]) => `  "${key}": ${JSON.stringify(value)},\n`,
+    ([name, value]) => `  "${name}": ${JSON.stringify(value)},\n`,
   );
+  const lines = rows.map(row => `    ${JSON.stringify(row)}`).join(',\n');
   fs.writeFileSync(
     file,
-    `{\n${fields.join('')}  "words": [\n    ${rows.join(',\n    ')}\n  ]\n}\n`,
+    `{\n${fields.join('')}  "${key}": [\n${lines}\n  ]\n}\n`,
   );
+};
+
+const format = file => {
+  const {words, ...head} = readJson(file);
+  const isTopic = 'sortOrder' in head;
+  const rows = isTopic
+    ? words.map(word => ({id: randomUUID(), ...word}))
+    : words;
+  writeRows(file, head, 'words', rows);
 };
 
 const given = process.argv.slice(2);
 (given.length ? given : ['topics', 'catalog'].flatMap(filesIn)).forEach(format);
+
+const {version, topics} = buildManifest();
+writeRows(MANIFEST, {version}, 'topics', topics);

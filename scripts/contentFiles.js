@@ -1,0 +1,32 @@
+const {createHash} = require('node:crypto');
+const fs = require('node:fs');
+const path = require('node:path');
+
+const CONTENT = path.join(__dirname, '../src/content');
+const MANIFEST = path.join(CONTENT, 'manifest.json');
+
+const readJson = file => JSON.parse(fs.readFileSync(file, 'utf8'));
+
+const filesIn = folder =>
+  fs
+    .readdirSync(path.join(CONTENT, folder))
+    .filter(name => name.endsWith('.json'))
+    .map(name => path.join(CONTENT, folder, name));
+
+/** What the app needs at launch in place of the words: the topics' names and a digest of them all. */
+const buildManifest = () => {
+  const topics = filesIn('topics')
+    .map(readJson)
+    .sort((a, b) => a.sortOrder - b.sortOrder);
+  return {
+    version: createHash('sha256').update(JSON.stringify(topics)).digest('hex'),
+    topics: topics.map(({id, name, icon, sortOrder}) => ({
+      id,
+      name,
+      icon,
+      sortOrder,
+    })),
+  };
+};
+
+module.exports = {MANIFEST, buildManifest, filesIn, readJson};
