@@ -1,0 +1,85 @@
+// The one connection and the one queue. expo-sqlite's own transactions do not isolate,
+// so every job waits for the one before it.
+import {openDatabaseAsync} from 'expo-sqlite';
+import {MIGRATIONS} from './migrations';
+
+export class NewerDatabaseError extends Error {}
+
+let db;
+let queue = Promise.resolve();
+
+const enqueue = job => {
+  const result = queue.then(job);
+  queue = result.catch(() => {});
+  return result;
+};
+
+const withCachedStatements = sqlite => {
+  const statements = new Map();
+  const execute = async (sql, job) => {
+    if (!statements.has(sql)) {
+      statements.set(sql, await sqlite.prepareAsync(sql));
+    }
+    const statement = statements.get(sql);
+    try {
+      return await job(statement);
+    } catch (error) {
+      // SQLite reports a statement's failure once more on its next reset or on finalizing.
+      statements.delete(sql);
+      await statement.finalizeAsync().catch(() => {});
+      throw error;
+    }
+  };
+  return {
+    script: sql => sqlite.execAsync(sql),
+    run: (sql, ...params) =>
+      execute(sql, statement => statement.executeAsync(params)),
+    /** Runs a query that selects one JSON value, which crosses to JavaScript far faster than rows. */
+    json: (sql, ...params) =>
+      execute(sql, async statement => {
+        const result = await statement.executeForRawResultAsync(params);
+        const [row] = await result.getAllAsync();
+        return JSON.parse(row?.[0] ?? null);
+      }),
+  };
+};
+
+const inTransaction = async job => {
+  await db.script('BEGIN IMMEDIATE');
+  try {
+    const result = await job(db);
+    await db.script('COMMIT');
+    return result;
+  } catch (error) {
+    // After some failures, such as a full disk, SQLite has rolled back already.
+    await db.script('ROLLBACK').catch(() => {});
+    throw error;
+  }
+};
+
+export const read = job => enqueue(() => job(db));
+
+/** Runs `job` as one transaction, which is on disk when the promise resolves. */
+export const write = job => enqueue(() => inTransaction(job));
+
+export const openDatabase = () =>
+  enqueue(async () => {
+    db = withCachedStatements(await openDatabaseAsync('flashcards.db'));
+    // The browser has no shared memory for a write-ahead log, so it needs the exclusive lock.
+    await db.script('PRAGMA locking_mode = EXCLUSIVE');
+    const format = await db.json('PRAGMA user_version');
+    if (format > MIGRATIONS.length) {
+      throw new NewerDatabaseError(`Data format ${format} is not known`);
+    }
+    await db.script(
+      `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;
+       PRAGMA temp_store = MEMORY; PRAGMA journal_size_limit = 4194304`,
+    );
+    if (format < MIGRATIONS.length) {
+      await inTransaction(() =>
+        db.script(
+          `${MIGRATIONS.slice(format).join(';')}; PRAGMA user_version = ${MIGRATIONS.length}`,
+        ),
+      );
+    }
+  });

@@ -1,0 +1,120 @@
+// Migration n brings a database to format n. Those pending run as one transaction.
+// Never edit a released one.
+// Moments are milliseconds since 1970, except the ISO created_at and updated_at.
+export const MIGRATIONS = [
+  `
+  CREATE TABLE topic (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    icon TEXT NOT NULL,
+    sort_order INTEGER NOT NULL,
+    built_in INTEGER NOT NULL DEFAULT 1,
+    last_studied_at INTEGER
+  );
+
+  CREATE TABLE word_list (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    level TEXT CHECK (level IN ('A1', 'A2', 'B1')),
+    origin TEXT NOT NULL CHECK (origin IN ('user', 'catalog', 'import')),
+    catalog_id TEXT UNIQUE,
+    created_at TEXT NOT NULL,
+    updated_at TEXT NOT NULL
+  );
+
+  CREATE TABLE word (
+    id TEXT PRIMARY KEY,
+    term TEXT NOT NULL,
+    translation TEXT NOT NULL,
+    level TEXT CHECK (level IN ('A1', 'A2', 'B1')),
+    topic_id TEXT REFERENCES topic (id),
+    list_id TEXT REFERENCES word_list (id) ON DELETE CASCADE,
+    source TEXT NOT NULL CHECK (source IN ('builtin', 'user', 'catalog', 'import')),
+    created_at TEXT NOT NULL,
+    position INTEGER NOT NULL,
+    term_key TEXT,
+    details TEXT,
+    CHECK ((topic_id IS NULL) <> (list_id IS NULL))
+  );
+  CREATE INDEX word_in_topic ON word (topic_id, position) WHERE topic_id IS NOT NULL;
+  CREATE UNIQUE INDEX word_in_list ON word (list_id, term_key) WHERE list_id IS NOT NULL;
+
+  CREATE TABLE progress (
+    word_id TEXT PRIMARY KEY REFERENCES word (id) ON DELETE CASCADE,
+    status TEXT NOT NULL DEFAULT 'new' CHECK (status IN ('new', 'learning', 'mastered')),
+    ease REAL NOT NULL DEFAULT 2.5,
+    interval_days INTEGER NOT NULL DEFAULT 0,
+    reps INTEGER NOT NULL DEFAULT 0,
+    lapses INTEGER NOT NULL DEFAULT 0,
+    due_at INTEGER,
+    last_reviewed_at INTEGER,
+    manual_status INTEGER NOT NULL DEFAULT 0,
+    review_count INTEGER NOT NULL DEFAULT 0,
+    revision INTEGER NOT NULL DEFAULT 0,
+    favorite INTEGER NOT NULL DEFAULT 0,
+    favorite_order INTEGER
+  );
+  CREATE INDEX progress_by_due ON progress (due_at);
+  CREATE INDEX progress_by_status ON progress (status);
+  CREATE INDEX progress_favorites ON progress (favorite_order) WHERE favorite;
+
+  CREATE TABLE review_log (
+    id TEXT PRIMARY KEY,
+    word_id TEXT NOT NULL REFERENCES word (id) ON DELETE CASCADE,
+    rating TEXT NOT NULL CHECK (rating IN ('again', 'hard', 'good', 'easy')),
+    reviewed_at INTEGER NOT NULL,
+    local_date TEXT NOT NULL,
+    prev_status TEXT NOT NULL,
+    new_status TEXT NOT NULL
+  );
+  CREATE INDEX review_log_by_word ON review_log (word_id);
+
+  -- The log summed by day, so that no screen reads the log itself.
+  CREATE TABLE daily_activity (
+    local_date TEXT PRIMARY KEY,
+    reviews INTEGER NOT NULL,
+    new_words INTEGER NOT NULL
+  ) WITHOUT ROWID;
+
+  CREATE TRIGGER count_review AFTER INSERT ON review_log BEGIN
+    INSERT INTO daily_activity VALUES (NEW.local_date, 1, NEW.prev_status = 'new')
+    ON CONFLICT DO UPDATE SET reviews = reviews + 1, new_words = new_words + excluded.new_words;
+  END;
+
+  CREATE TRIGGER uncount_review AFTER DELETE ON review_log BEGIN
+    UPDATE daily_activity
+    SET reviews = reviews - 1, new_words = new_words - (OLD.prev_status = 'new')
+    WHERE local_date = OLD.local_date;
+  END;
+
+  CREATE TABLE session (
+    id TEXT PRIMARY KEY,
+    scope_id TEXT NOT NULL UNIQUE,
+    scope TEXT NOT NULL,
+    words TEXT NOT NULL
+  );
+
+  CREATE TABLE session_step (
+    id INTEGER PRIMARY KEY,
+    session_id TEXT NOT NULL REFERENCES session (id) ON DELETE CASCADE,
+    local_date TEXT NOT NULL,
+    cards_left INTEGER NOT NULL,
+    step TEXT NOT NULL
+  );
+  CREATE INDEX session_step_by_session ON session_step (session_id);
+
+  CREATE TABLE settings (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    theme TEXT NOT NULL DEFAULT 'system' CHECK (theme IN ('system', 'light', 'dark')),
+    voice_on INTEGER NOT NULL DEFAULT 1,
+    auto_play INTEGER NOT NULL DEFAULT 0,
+    speech_rate REAL NOT NULL DEFAULT 1 CHECK (speech_rate BETWEEN 0.5 AND 1.5),
+    translation_lang TEXT NOT NULL DEFAULT 'en',
+    daily_new_limit INTEGER NOT NULL DEFAULT 20 CHECK (daily_new_limit BETWEEN 5 AND 50),
+    monitoring_opt_in INTEGER NOT NULL DEFAULT 0,
+    level_filter TEXT CHECK (level_filter IN ('A1', 'A2', 'B1')),
+    content_version TEXT
+  );
+  INSERT INTO settings (id) VALUES (1);
+  `,
+];
