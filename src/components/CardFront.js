@@ -1,0 +1,41 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import {speakableText} from '../domain/prompts';
+import AppText from './AppText';
+import Bubble from './Bubble';
+import CardTools from './CardTools';
+import Headword from './Headword';
+
+const CardFront = ({word, prompt, practice, termTestID}) => (
+  <>
+    <CardTools word={word} spoken={speakableText(prompt, false)}>
+      {practice && <Bubble label="Practice" fill="cyan" />}
+      {!practice && word.status === 'new' && <Bubble label="New" />}
+      <AppText variant="caption" tone="muted" bold>
+        {word.level}
+      </AppText>
+    </CardTools>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.middle}>
+      <Headword {...prompt.question} testID={termTestID} />
+      {prompt.hint && (
+        <AppText tone="muted" center>
+          ({prompt.hint})
+        </AppText>
+      )}
+    </ScrollView>
+    <AppText
+      variant="caption"
+      tone="muted"
+      center
+      aria-hidden
+      style={styles.foot}>
+      Tap to flip
+    </AppText>
+  </>
+);
+
+const styles = StyleSheet.create({
+  middle: {flexGrow: 1, justifyContent: 'center', gap: 4, padding: 8},
+  foot: {paddingTop: 4, paddingBottom: 6},
+});
+
+export default CardFront;

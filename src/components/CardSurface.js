@@ -1,0 +1,32 @@
+import {Pressable, StyleSheet} from 'react-native';
+import {RADIUS, SIZE, themed} from '../theme';
+
+/**
+ * The flashcard's panel. It holds buttons of its own, so it is no button itself:
+ * keyboards and screen readers use the one under it.
+ */
+const CardSurface = ({style, ...props}) => (
+  <Pressable
+    accessible={false}
+    tabIndex={-1}
+    style={[useStyles().card, style]}
+    {...props}
+  />
+);
+
+const useStyles = themed(colors =>
+  StyleSheet.create({
+    card: {
+      width: '100%',
+      maxWidth: SIZE.card,
+      alignSelf: 'center',
+      padding: 14,
+      borderRadius: RADIUS.card,
+      backgroundColor: colors.card,
+      boxShadow: `0 8px 20px ${colors.shadow}`,
+      outlineWidth: 0,
+    },
+  }),
+);
+
+export default CardSurface;

@@ -1,0 +1,2 @@
+/** Asks the browser not to clear the database when the disk runs low. */
+export const keepStorage = () => navigator.storage.persist().catch(() => {});

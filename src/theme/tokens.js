@@ -1,0 +1,64 @@
+/** Fills are the same in both themes, under the label colour `onFill`. */
+export const FILLS = {
+  blue: '#39B8FF',
+  coral: '#FF7A69',
+  yellow: '#FCC40B',
+  green: '#0ED89E',
+  cyan: '#44DCF8',
+};
+
+const ON_FILL = '#0B2A3F';
+
+export const PALETTES = {
+  light: {
+    page: '#DBF6FF',
+    card: '#FFFFFF',
+    inset: '#F0F8FF',
+    text: '#1C5B83',
+    muted: '#456F8A',
+    link: '#006BA8',
+    danger: '#B93524',
+    outline: '#5A8AA8',
+    star: '#A87900',
+    selected: '#A2D7FF',
+    track: '#D4E9FF',
+    onFill: ON_FILL,
+    scrim: 'rgba(10, 31, 46, 0.55)',
+    shadow: 'rgba(28, 91, 131, 0.14)',
+    marks: {blue: '#0B84CC', yellow: '#A87900', green: '#07926B'},
+  },
+  dark: {
+    page: '#0A1F2E',
+    card: '#12344B',
+    inset: '#19425E',
+    text: '#DBF6FF',
+    muted: '#9FC3D9',
+    link: '#6CCAFF',
+    danger: '#FF9C8F',
+    outline: '#6C9BB8',
+    star: '#FFCB3A',
+    selected: '#1C5B83',
+    track: '#0A1F2E',
+    onFill: ON_FILL,
+    scrim: 'rgba(0, 0, 0, 0.65)',
+    shadow: 'rgba(0, 0, 0, 0.35)',
+    marks: FILLS,
+  },
+};
+
+export const STATUS_LOOKS = {
+  new: {label: 'New', fill: 'blue'},
+  learning: {label: 'Learning', fill: 'yellow'},
+  mastered: {label: 'Mastered', fill: 'green'},
+};
+
+const TOPIC_FILLS = ['cyan', 'yellow', 'coral', 'green', 'blue'];
+
+export const topicFill = ({sortOrder}) =>
+  TOPIC_FILLS[(sortOrder - 1) % TOPIC_FILLS.length];
+
+export const RADIUS = {card: 40, tile: 20, button: 15, row: 12, pill: 999};
+
+export const SIZE = {target: 44, button: 56, gutter: 16, card: 600, page: 1040};
+
+export const FONTS = {medium: 'Nunito_500Medium', bold: 'Nunito_700Bold'};
