@@ -1,0 +1,53 @@
+import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText';
+import Bubble from '../../components/Bubble';
+import Button from '../../components/Button';
+import Labelled from '../../components/Labelled';
+import Panel from '../../components/Panel';
+import Row from '../../components/Row';
+import {loadPlan} from '../../db/plans';
+import {describeOutlook} from '../../domain/descriptions';
+import {DUE_SCOPE} from '../../domain/scopes';
+import {useStartStudy} from '../../store/useStartStudy';
+
+const DuePanel = ({counts, now}) => {
+  const startStudy = useStartStudy();
+  const outlook = describeOutlook(counts, now);
+  if (counts.due === 0) {
+    return (
+      <Panel row>
+        <Bubble icon="checkmark" fill="green" />
+        <Labelled
+          title="Nothing due – start a topic"
+          detail={outlook ?? 'Words you study come back here for review.'}
+        />
+      </Panel>
+    );
+  }
+  return (
+    <Panel>
+      <Row gap={14}>
+        <AppText
+          testID="due-count"
+          bold
+          maxFontSizeMultiplier={1.3}
+          style={styles.count}>
+          {counts.due}
+        </AppText>
+        <Labelled
+          title={counts.due === 1 ? 'word due today' : 'words due today'}
+          detail={outlook}
+        />
+      </Row>
+      <Button
+        label="Review now"
+        testID="review-now"
+        onPress={() => startStudy(loadPlan(DUE_SCOPE, Date.now()))}
+      />
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({count: {fontSize: 48, paddingLeft: 4}});
+
+export default DuePanel;

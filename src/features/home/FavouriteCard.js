@@ -1,0 +1,49 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText';
+import Tappable from '../../components/Tappable';
+import {frontOf} from '../../domain/words';
+import {RADIUS, themed} from '../../theme';
+
+const FavouriteCard = ({word}) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const [flipped, setFlipped] = useState(false);
+  const handleOpen = () => navigation.navigate('WordDetail', {wordId: word.id});
+  return (
+    <Tappable
+      testID="favourite"
+      aria-expanded={flipped}
+      accessibilityActions={[{name: 'longpress', label: 'Open the word'}]}
+      onAccessibilityAction={handleOpen}
+      onPress={() => setFlipped(!flipped)}
+      onLongPress={handleOpen}
+      style={[styles.card, flipped && styles.flipped]}>
+      {flipped ? (
+        <AppText center>{word.translation}</AppText>
+      ) : (
+        <AppText variant="subhead" lang="it" center>
+          {frontOf(word)}
+        </AppText>
+      )}
+    </Tappable>
+  );
+};
+
+const useStyles = themed(colors =>
+  StyleSheet.create({
+    card: {
+      minWidth: 140,
+      maxWidth: 220,
+      minHeight: 92,
+      justifyContent: 'center',
+      padding: 12,
+      borderRadius: RADIUS.row,
+      backgroundColor: colors.card,
+    },
+    flipped: {backgroundColor: colors.selected},
+  }),
+);
+
+export default FavouriteCard;

@@ -1,0 +1,64 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Icon from '../../components/Icon';
+import Panel from '../../components/Panel';
+import {loadPracticePlan} from '../../db/plans';
+import {FAVOURITES_SCOPE} from '../../domain/scopes';
+import {useStartStudy} from '../../store/useStartStudy';
+import {SIZE} from '../../theme';
+import FavouriteCard from './FavouriteCard';
+import Section from './Section';
+
+const FavouritesStrip = ({words, count}) => {
+  const startStudy = useStartStudy();
+  if (count === 0) {
+    return (
+      <Section title="Favourites">
+        <Panel row>
+          <Icon name="star-outline" tone="star" />
+          <AppText tone="muted" style={styles.hint}>
+            Tap the star on any card to keep it here.
+          </AppText>
+        </Panel>
+      </Section>
+    );
+  }
+  return (
+    <Section
+      title="Favourites"
+      aside={
+        <Button
+          kind="quiet"
+          icon="repeat"
+          label="Practise"
+          aria-label="Practise favourites"
+          testID="practise-favourites"
+          onPress={() => startStudy(loadPracticePlan(FAVOURITES_SCOPE))}
+        />
+      }>
+      <ScrollView
+        horizontal
+        testID="favourites"
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.cards}>
+        {words.map(word => (
+          <FavouriteCard key={word.id} word={word} />
+        ))}
+      </ScrollView>
+      <AppText variant="caption" tone="muted">
+        {count > words.length && `Your latest ${words.length} of ${count}. `}
+        Tap to flip, hold to open.
+      </AppText>
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({
+  hint: {flex: 1},
+  strip: {marginHorizontal: -SIZE.gutter},
+  cards: {gap: 10, paddingHorizontal: SIZE.gutter},
+});
+
+export default FavouritesStrip;

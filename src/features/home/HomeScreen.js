@@ -1,0 +1,46 @@
+import {StyleSheet, View} from 'react-native';
+import Pending from '../../components/Pending';
+import Screen from '../../components/Screen';
+import {loadHome} from '../../db/overview';
+import {useLaunchStore} from '../../store/launchStore';
+import {useLiveQuery} from '../../store/useLiveQuery';
+import ContinuePanel from './ContinuePanel';
+import DuePanel from './DuePanel';
+import FavouritesStrip from './FavouritesStrip';
+import QuickTopics from './QuickTopics';
+import Totals from './Totals';
+
+const HomeScreen = () => {
+  const home = useLiveQuery(loadHome, useLaunchStore.getState().home);
+  const {data} = home;
+  return (
+    <Screen title="Ciao!" tab>
+      {data ? (
+        <View style={styles.sections}>
+          <View style={styles.today}>
+            <ContinuePanel />
+            <DuePanel counts={data.counts} now={data.now} />
+            <Totals counts={data.counts} />
+          </View>
+          <QuickTopics
+            recentIds={data.recentTopicIds}
+            allowance={data.allowance}
+          />
+          <FavouritesStrip
+            words={data.favourites}
+            count={data.favouriteCount}
+          />
+        </View>
+      ) : (
+        <Pending {...home} />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  sections: {gap: 20},
+  today: {gap: 10},
+});
+
+export default HomeScreen;

@@ -1,0 +1,61 @@
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import AppText from '../../components/AppText';
+import Bubble from '../../components/Bubble';
+import Panel from '../../components/Panel';
+import Row from '../../components/Row';
+import {topicById} from '../../content';
+import {loadPlan} from '../../db/plans';
+import {topicScope} from '../../domain/scopes';
+import {countOf} from '../../domain/text';
+import {useSettingsStore} from '../../store/settingsStore';
+import {useStartStudy} from '../../store/useStartStudy';
+import {topicFill} from '../../theme';
+import Section from './Section';
+
+const STARTERS = ['greetings', 'verbs', 'food'];
+
+const QuickTopics = ({recentIds, allowance}) => {
+  const level = useSettingsStore(state => state.levelFilter);
+  const startStudy = useStartStudy();
+  const {fontScale} = useWindowDimensions();
+  const topics = [...new Set([...recentIds, ...STARTERS])]
+    .map(topicById)
+    .filter(Boolean)
+    .slice(0, STARTERS.length);
+  return (
+    <Section
+      title={level ? `Start a topic · ${level}` : 'Start a topic'}
+      aside={
+        <AppText variant="caption" tone="muted">
+          {allowance > 0
+            ? `${countOf(allowance, 'new word')} left today`
+            : 'New words done for today'}
+        </AppText>
+      }>
+      <Row wrap gap={10} style={styles.tiles}>
+        {topics.map(topic => (
+          <Panel
+            key={topic.id}
+            testID={`quick-${topic.id}`}
+            aria-label={`Study ${topic.name}`}
+            style={[styles.tile, {flexBasis: 86 * fontScale}]}
+            onPress={() =>
+              startStudy(loadPlan(topicScope(topic, level), Date.now()))
+            }>
+            <Bubble icon={topic.icon} fill={topicFill(topic)} size={56} />
+            <AppText bold center>
+              {topic.name}
+            </AppText>
+          </Panel>
+        ))}
+      </Row>
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({
+  tiles: {alignItems: 'stretch'},
+  tile: {flexGrow: 1, alignItems: 'center', gap: 8, paddingHorizontal: 4},
+});
+
+export default QuickTopics;

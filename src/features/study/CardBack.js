@@ -1,0 +1,56 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import CardTools from '../../components/CardTools';
+import WordFacts from '../../components/grammar/WordFacts';
+import Headword from '../../components/Headword';
+import {kindOf} from '../../domain/words';
+
+// Longer questions scroll with the answer, so that they cannot crowd it out.
+const FITS_TOP_LINE = 28;
+
+const CardBack = ({word, prompt}) => {
+  const {text, lang} = prompt.question;
+  const onTop = text.length <= FITS_TOP_LINE;
+  const question = (
+    <AppText
+      variant={onTop ? 'subhead' : 'body'}
+      tone="muted"
+      lang={lang}
+      center={!onTop}
+      testID="card-term"
+      style={styles.question}>
+      {text}
+    </AppText>
+  );
+  return (
+    <>
+      <CardTools word={word} spoken={prompt.italian}>
+        {onTop && question}
+      </CardTools>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
+        <View style={styles.answer}>
+          <Headword
+            {...prompt.answer}
+            largest={word.present ? 32 : 38}
+            testID="card-translation"
+          />
+          {word.pos && !word.present && (
+            <AppText variant="caption" tone="muted" center>
+              {kindOf(word)}
+            </AppText>
+          )}
+          {!onTop && question}
+        </View>
+        <WordFacts word={word} />
+      </ScrollView>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  question: {maxWidth: '100%'},
+  body: {flexGrow: 1, gap: 8, paddingHorizontal: 2, paddingBottom: 12},
+  answer: {flexGrow: 1, justifyContent: 'center', gap: 2},
+});
+
+export default CardBack;

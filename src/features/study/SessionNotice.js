@@ -1,0 +1,62 @@
+import {useEffect} from 'react';
+import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Icon from '../../components/Icon';
+import Panel from '../../components/Panel';
+import {offersBreak, positionOf} from '../../domain/session';
+import {formatCount} from '../../domain/text';
+import {announce} from '../../services/screenReader';
+import {useSessionStore} from '../../store/sessionStore';
+import {SAVE_FAILED} from '../../store/toastStore';
+import {SIZE} from '../../theme';
+
+/** A failed save or a place to stop. Neither stands in the way of the next card. */
+const SessionNotice = () => {
+  const session = useSessionStore(state => state.session);
+  const failed = useSessionStore(state => state.failed);
+  const stopped = useSessionStore(state => state.stopped);
+  const setStopped = useSessionStore(state => state.setStopped);
+  const position = positionOf(session);
+
+  useEffect(() => {
+    if (failed) {
+      announce(SAVE_FAILED);
+    }
+  }, [failed]);
+
+  if (failed) {
+    return (
+      <Panel row testID="save-error" style={styles.notice}>
+        <Icon name="alert-circle" tone="danger" />
+        <AppText variant="caption" tone="danger" bold style={styles.text}>
+          {SAVE_FAILED}
+        </AppText>
+      </Panel>
+    );
+  }
+  return (
+    !stopped &&
+    offersBreak(session, position) && (
+      <Panel row testID="break" style={styles.notice}>
+        <AppText variant="caption" style={styles.text}>
+          {formatCount(position.passed)} done! Stop here, or carry on with the
+          other {formatCount(position.total - position.passed)}.
+        </AppText>
+        <Button
+          kind="quiet"
+          label="Stop here"
+          testID="stop-here"
+          onPress={() => setStopped(true)}
+        />
+      </Panel>
+    )
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {marginHorizontal: SIZE.gutter, marginTop: 8, paddingVertical: 6},
+  text: {flex: 1},
+});
+
+export default SessionNotice;

@@ -1,0 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import Bubble from '../../components/Bubble';
+import Button from '../../components/Button';
+import Panel from '../../components/Panel';
+import {useSessionStore} from '../../store/sessionStore';
+import {useLiveQuery} from '../../store/useLiveQuery';
+import {SIZE} from '../../theme';
+import {loadEnding} from './loadEnding';
+import NextSteps from './NextSteps';
+import RatingCounts from './RatingCounts';
+import SummaryWords from './SummaryWords';
+
+const Summary = () => {
+  const navigation = useNavigation();
+  const session = useSessionStore(state => state.session);
+  const stopped = useSessionStore(state => state.stopped);
+  const waiting = useSessionStore(state => !state.settled);
+  const {data: ending} = useLiveQuery(
+    useCallback(now => loadEnding(session, now), [session]),
+  );
+  const finished = session.practice ? 'Practice done' : 'Session done';
+  return (
+    <View testID="summary" style={styles.summary}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <Panel style={styles.result}>
+          <Bubble
+            icon={stopped ? 'cafe' : 'checkmark-done'}
+            fill="green"
+            size={60}
+          />
+          <AppText variant="title" center role="heading" aria-level={2}>
+            {stopped ? 'A good place to stop' : finished}
+          </AppText>
+          <RatingCounts session={session} />
+          <AppText tone="muted" center testID="next-review">
+            {ending?.outlook}
+          </AppText>
+        </Panel>
+        <SummaryWords title="Newly mastered" words={ending?.mastered} />
+        <SummaryWords title="Missed" words={ending?.missed} />
+      </ScrollView>
+      <View style={styles.footer}>
+        {ending && <NextSteps ending={ending} waiting={waiting} />}
+        <Button
+          label="Done"
+          testID="done"
+          waiting={waiting}
+          onPress={navigation.goBack}
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: {flex: 1},
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 12,
+    padding: SIZE.gutter,
+    paddingBottom: 4,
+  },
+  result: {alignItems: 'center', paddingVertical: 24},
+  footer: {gap: 8, paddingHorizontal: SIZE.gutter, paddingVertical: 12},
+});
+
+export default Summary;

@@ -1,0 +1,59 @@
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import CardFront from '../../components/CardFront';
+import CardSurface from '../../components/CardSurface';
+import Row from '../../components/Row';
+import {loadPracticePlan} from '../../db/plans';
+import {describePlan, describeRest} from '../../domain/descriptions';
+import {promptFor} from '../../domain/prompts';
+import {useStartStudy} from '../../store/useStartStudy';
+
+/** The session's first card. A tap flips it and carries on in Study. */
+const LiveCard = ({plan, latestPlan}) => {
+  const {height} = useWindowDimensions();
+  const startStudy = useStartStudy();
+  const {card, session} = plan;
+  return (
+    <View style={styles.live}>
+      <CardSurface
+        testID="first-card"
+        style={{minHeight: Math.min(340, height / 3)}}
+        onPress={() => startStudy(latestPlan(), true)}>
+        <CardFront
+          word={card}
+          prompt={promptFor(card)}
+          practice={session.practice}
+        />
+      </CardSurface>
+      <AppText variant="caption" tone="muted" center testID="plan">
+        {session.practice ? describeRest(plan, Date.now()) : describePlan(plan)}
+      </AppText>
+      <Row wrap gap={10}>
+        <Button
+          label={session.practice ? 'Start practice' : 'Start'}
+          testID="start"
+          style={styles.start}
+          onPress={() => startStudy(latestPlan())}
+        />
+        {!session.practice && (
+          <Button
+            kind="outline"
+            label="Practise"
+            testID="practise"
+            style={styles.practise}
+            onPress={() => startStudy(loadPracticePlan(session.scope))}
+          />
+        )}
+      </Row>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  live: {gap: 12},
+  start: {flexGrow: 6},
+  practise: {flexGrow: 1},
+});
+
+export default LiveCard;

@@ -1,0 +1,70 @@
+import {useCallback, useMemo} from 'react';
+import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
+import Pending from '../../components/Pending';
+import Screen from '../../components/Screen';
+import WordList from '../../components/WordList';
+import WordRow from '../../components/WordRow';
+import {topicById} from '../../content';
+import {loadPlan} from '../../db/plans';
+import {loadWords} from '../../db/words';
+import {topicScope} from '../../domain/scopes';
+import {useSettingsStore} from '../../store/settingsStore';
+import {useLiveQuery} from '../../store/useLiveQuery';
+import {SIZE} from '../../theme';
+import LiveCard from './LiveCard';
+
+const TWO_PANES_FROM = 800;
+
+const TopicDetailScreen = ({route}) => {
+  const {topicId} = route.params;
+  const level = useSettingsStore(state => state.levelFilter);
+  const scope = useMemo(
+    () => topicScope(topicById(topicId), level),
+    [topicId, level],
+  );
+  const plan = useLiveQuery(useCallback(now => loadPlan(scope, now), [scope]));
+  const words = useLiveQuery(useCallback(() => loadWords(scope), [scope]));
+  const {width, height} = useWindowDimensions();
+  const twoPanes = width >= TWO_PANES_FROM && width > height;
+
+  const liveCard = plan.data?.card ? (
+    <LiveCard plan={plan.data} latestPlan={plan.latest} />
+  ) : (
+    <Pending {...plan} />
+  );
+  return (
+    <Screen title={scope.title} fixed wide={twoPanes}>
+      <View style={styles.panes}>
+        {twoPanes && (
+          <ScrollView
+            style={styles.pane}
+            contentContainerStyle={styles.cardPane}>
+            {liveCard}
+          </ScrollView>
+        )}
+        <View style={styles.pane}>
+          <WordList
+            words={words.data}
+            header={!twoPanes && liveCard}
+            empty={<Pending {...words} />}
+            renderRow={({word, onOpen, searching}) => (
+              <WordRow
+                word={word}
+                onOpen={onOpen}
+                concealed={!searching && word.id === plan.data?.card?.id}
+              />
+            )}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  panes: {flex: 1, flexDirection: 'row'},
+  pane: {flex: 1},
+  cardPane: {padding: SIZE.gutter, paddingTop: 4},
+});
+
+export default TopicDetailScreen;

@@ -1,0 +1,43 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText';
+import Bubble from '../../components/Bubble';
+import Labelled from '../../components/Labelled';
+import Panel from '../../components/Panel';
+import Row from '../../components/Row';
+import {countOf} from '../../domain/text';
+import {topicFill} from '../../theme';
+import MasteryPills from './MasteryPills';
+
+const TopicTile = ({topic, count = 0, mastered = 0, due = 0}) => {
+  const navigation = useNavigation();
+  // Rounded down, so that 100% means every word.
+  const percent = count && Math.floor((100 * mastered) / count);
+  const words = countOf(count, 'word');
+  return (
+    <Panel
+      testID={`topic-${topic.id}`}
+      aria-label={`${topic.name}, ${words}, ${percent}% mastered${due ? `, ${due} due` : ''}`}
+      style={styles.tile}
+      onPress={() => navigation.navigate('TopicDetail', {topicId: topic.id})}>
+      <Row style={styles.top}>
+        <Bubble icon={topic.icon} fill={topicFill(topic)} />
+        {due > 0 && (
+          <AppText variant="caption" tone="link" bold>
+            {due} due
+          </AppText>
+        )}
+      </Row>
+      <Labelled title={topic.name} detail={words} />
+      <MasteryPills percent={percent} />
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: {flexGrow: 1, gap: 8, padding: 14},
+  top: {alignItems: 'flex-start', justifyContent: 'space-between', gap: 2},
+});
+
+export default memo(TopicTile);

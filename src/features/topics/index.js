@@ -1,0 +1,2 @@
+export {default as TopicDetailScreen} from './TopicDetailScreen';
+export {default as TopicsScreen} from './TopicsScreen';

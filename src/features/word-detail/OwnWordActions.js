@@ -1,0 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+import IconButton from '../../components/IconButton';
+import useConfirm from '../../components/useConfirm';
+import {deleteWord} from '../../db/lists';
+import {saved} from '../../store/toastStore';
+
+const OwnWordActions = ({word}) => {
+  const navigation = useNavigation();
+  const [dialog, confirm] = useConfirm();
+  const handleDelete = () =>
+    confirm({
+      title: 'Delete this word?',
+      message: `“${word.term}” and its progress will be gone for good.`,
+      action: 'Delete',
+      onConfirm: async () => {
+        if (await saved(deleteWord(word.id, Date.now()))) {
+          navigation.goBack();
+        }
+      },
+    });
+  const {id, term, translation, listId} = word;
+  return (
+    <>
+      <IconButton
+        icon="pencil"
+        label="Edit"
+        testID="edit-word"
+        onPress={() =>
+          navigation.navigate('WordForm', {
+            listId,
+            word: {id, term, translation},
+          })
+        }
+      />
+      <IconButton
+        icon="trash-outline"
+        tone="danger"
+        label="Delete"
+        testID="delete-word"
+        onPress={handleDelete}
+      />
+      {dialog}
+    </>
+  );
+};
+
+export default OwnWordActions;

@@ -1,0 +1,36 @@
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import CardSurface from '../../components/CardSurface';
+import CardTools from '../../components/CardTools';
+import WordFacts from '../../components/grammar/WordFacts';
+import Headword from '../../components/Headword';
+import {frontOf, kindOf} from '../../domain/words';
+
+const WordCard = ({word}) => (
+  <CardSurface style={styles.card}>
+    <CardTools word={word} spoken={frontOf(word)}>
+      <AppText variant="caption" tone="muted" bold>
+        {kindOf(word)}
+      </AppText>
+    </CardTools>
+    <View style={styles.meaning}>
+      <Headword
+        text={frontOf(word)}
+        lang="it"
+        largest={40}
+        testID="word-term"
+      />
+      <AppText variant="title" tone="muted" center testID="word-translation">
+        {word.translation}
+      </AppText>
+    </View>
+    <WordFacts word={word} full />
+  </CardSurface>
+);
+
+const styles = StyleSheet.create({
+  card: {paddingBottom: 24},
+  meaning: {paddingBottom: 20},
+});
+
+export default WordCard;

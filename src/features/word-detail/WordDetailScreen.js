@@ -1,0 +1,32 @@
+import {useCallback, useEffect} from 'react';
+import Pending from '../../components/Pending';
+import Screen from '../../components/Screen';
+import {loadCard} from '../../db/words';
+import {stopSpeaking} from '../../services/speech';
+import {useLiveQuery} from '../../store/useLiveQuery';
+import OwnWordActions from './OwnWordActions';
+import ProgressPanel from './ProgressPanel';
+import WordCard from './WordCard';
+
+const WordDetailScreen = ({route}) => {
+  const {wordId} = route.params;
+  const query = useLiveQuery(useCallback(() => loadCard(wordId), [wordId]));
+  const word = query.data;
+  useEffect(() => () => stopSpeaking(), []);
+  return (
+    <Screen
+      title="Word"
+      actions={word?.listId && <OwnWordActions word={word} />}>
+      {word ? (
+        <>
+          <WordCard word={word} />
+          <ProgressPanel word={word} onChange={query.reload} />
+        </>
+      ) : (
+        <Pending {...query} />
+      )}
+    </Screen>
+  );
+};
+
+export default WordDetailScreen;
