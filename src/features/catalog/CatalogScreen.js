@@ -1,0 +1,32 @@
+import AppText from '../../components/AppText';
+import Pending from '../../components/Pending';
+import Screen from '../../components/Screen';
+import catalog from '../../content/catalog';
+import {loadLists} from '../../db/lists';
+import {useLiveQuery} from '../../store/useLiveQuery';
+import CatalogRow from './CatalogRow';
+
+const BY_LEVEL = [...catalog].sort((a, b) => a.level.localeCompare(b.level));
+
+const CatalogScreen = () => {
+  const lists = useLiveQuery(loadLists);
+  return (
+    <Screen title="Catalog">
+      <AppText tone="muted">
+        Add a list to get your own copy, which you can edit.
+      </AppText>
+      <Pending {...lists} />
+      {lists.data &&
+        BY_LEVEL.map(entry => (
+          <CatalogRow
+            key={entry.id}
+            entry={entry}
+            added={lists.data.some(list => list.catalogId === entry.id)}
+            onAdded={lists.reload}
+          />
+        ))}
+    </Screen>
+  );
+};
+
+export default CatalogScreen;

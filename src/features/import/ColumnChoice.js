@@ -1,0 +1,34 @@
+import Choices from '../../components/Choices';
+import Panel from '../../components/Panel';
+
+const ColumnChoice = ({layout, onChange}) => {
+  const options = layout.columns.map(({index, label}) => ({
+    value: index,
+    label,
+  }));
+  // Choosing the column that the other side has swaps the two.
+  const choiceOf = (side, other) => ({
+    options,
+    value: layout[side],
+    onChange: column =>
+      onChange({
+        ...layout,
+        [side]: column,
+        [other]: layout[other] === column ? layout[side] : layout[other],
+      }),
+  });
+  return (
+    <Panel>
+      <Choices
+        label="Italian word from"
+        {...choiceOf('termColumn', 'translationColumn')}
+      />
+      <Choices
+        label="Translation from"
+        {...choiceOf('translationColumn', 'termColumn')}
+      />
+    </Panel>
+  );
+};
+
+export default ColumnChoice;

@@ -1,0 +1,62 @@
+import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Panel from '../../components/Panel';
+import Row from '../../components/Row';
+import {NO_WORDS} from '../../domain/import';
+import {countOf} from '../../domain/text';
+
+const Count = ({count, label, tone}) => (
+  <AppText tone={tone}>
+    <AppText variant="title" tone={tone} testID={`import-${label}-count`}>
+      {count}
+    </AppText>{' '}
+    {label}
+  </AppText>
+);
+
+const FileSummary = ({
+  fileName,
+  checked: {valid, invalidCount, ignoredColumns},
+  onPickAnother,
+}) => (
+  <Panel style={styles.summary}>
+    <Row>
+      <AppText bold style={styles.name}>
+        {fileName}
+      </AppText>
+      <Button
+        kind="quiet"
+        label="Change"
+        aria-label="Choose another file"
+        testID="pick-file"
+        onPress={onPickAnother}
+      />
+    </Row>
+    <Row wrap gap={20}>
+      <Count count={valid.length} label="valid" />
+      <Count
+        count={invalidCount}
+        label="invalid"
+        tone={invalidCount > 0 ? 'danger' : 'muted'}
+      />
+    </Row>
+    {ignoredColumns > 0 && (
+      <AppText variant="caption" tone="muted">
+        {countOf(ignoredColumns, 'extra column')} ignored.
+      </AppText>
+    )}
+    {valid.length === 0 && (
+      <AppText role="alert" tone="danger" bold testID="import-error">
+        {NO_WORDS}. Each row below says why.
+      </AppText>
+    )}
+  </Panel>
+);
+
+const styles = StyleSheet.create({
+  summary: {gap: 4, paddingTop: 6},
+  name: {flex: 1},
+});
+
+export default FileSummary;

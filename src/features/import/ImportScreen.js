@@ -1,0 +1,66 @@
+import {useState} from 'react';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import {pickFile} from '../../services/files/pickFile';
+import {readTable} from '../../services/files/readTable';
+import ImportRefusal from './ImportRefusal';
+import ImportPreview from './ImportPreview';
+import Working from './Working';
+
+const ImportScreen = () => {
+  const [{file, table, error, reading}, setState] = useState({});
+
+  const handlePick = async () => {
+    try {
+      const picked = await pickFile();
+      if (picked) {
+        setState({reading: true});
+        setState({file: picked, table: await readTable(picked)});
+      }
+    } catch (failure) {
+      setState({error: failure});
+    }
+  };
+
+  if (table) {
+    return (
+      <ImportPreview
+        fileName={file.name}
+        table={table}
+        onPickAnother={handlePick}
+      />
+    );
+  }
+  return (
+    <Screen
+      title="Import file"
+      footer={
+        reading ? (
+          <Working label="Reading the file…" />
+        ) : (
+          <Button
+            label={error ? 'Choose another file' : 'Choose a file'}
+            testID="pick-file"
+            onPress={handlePick}
+          />
+        )
+      }>
+      {error ? (
+        <ImportRefusal error={error} />
+      ) : (
+        <EmptyState
+          icon="document-text"
+          title="Two columns: word, translation"
+          message="Choose a .csv, .xlsx or .xls file, or text exported from Anki. You see a preview before anything is saved.">
+          <AppText variant="caption" tone="muted" center>
+            Up to 5,000 rows and 5 MB
+          </AppText>
+        </EmptyState>
+      )}
+    </Screen>
+  );
+};
+
+export default ImportScreen;

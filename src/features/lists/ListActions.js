@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import IconButton from '../../components/IconButton';
+import useConfirm from '../../components/useConfirm';
+import {deleteList} from '../../db/lists';
+import {countOf} from '../../domain/text';
+import {saved} from '../../store/toastStore';
+
+const ListActions = ({list}) => {
+  const navigation = useNavigation();
+  const [dialog, confirm] = useConfirm();
+  const handleDelete = () =>
+    confirm({
+      title: 'Delete this list?',
+      message: `“${list.name}”, its ${countOf(list.count, 'word')} and their progress and history will be gone for good.`,
+      action: 'Delete list',
+      onConfirm: async () => {
+        if ((await saved(deleteList(list.id))) && navigation.isFocused()) {
+          navigation.goBack();
+        }
+      },
+    });
+  return (
+    <>
+      <IconButton
+        icon="pencil"
+        label="Rename"
+        testID="rename-list"
+        onPress={() => navigation.navigate('ListForm', {list})}
+      />
+      <IconButton
+        icon="trash-outline"
+        tone="danger"
+        label="Delete list"
+        testID="delete-list"
+        onPress={handleDelete}
+      />
+      {dialog}
+    </>
+  );
+};
+
+export default ListActions;

@@ -1,0 +1,108 @@
+import {useCallback} from 'react';
+import {StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Pending from '../../components/Pending';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import WordList from '../../components/WordList';
+import {deleteWord, loadList} from '../../db/lists';
+import {loadPlan} from '../../db/plans';
+import {loadWords} from '../../db/words';
+import {describeList} from '../../domain/descriptions';
+import {listScope} from '../../domain/scopes';
+import {saved, showToast} from '../../store/toastStore';
+import {useLiveQuery} from '../../store/useLiveQuery';
+import {useStartStudy} from '../../store/useStartStudy';
+import ListActions from './ListActions';
+import SwipeableWord from './SwipeableWord';
+
+const loadListWithWords = async id => {
+  const list = await loadList(id);
+  return list && {list, words: await loadWords(listScope(list))};
+};
+
+const ListEditorScreen = ({navigation, route}) => {
+  const {listId} = route.params;
+  const query = useLiveQuery(
+    useCallback(() => loadListWithWords(listId), [listId]),
+  );
+  const startStudy = useStartStudy();
+  if (!query.data) {
+    return (
+      <Screen title="" fixed>
+        <Pending {...query} />
+      </Screen>
+    );
+  }
+  const {list, words} = query.data;
+
+  const handleDeleteWord = async word => {
+    if (await saved(deleteWord(word.id, Date.now()))) {
+      showToast(`Deleted “${word.term}”`);
+      query.reload();
+    }
+  };
+
+  return (
+    <Screen
+      title={list.name}
+      fixed
+      actions={<ListActions list={list} />}
+      footer={
+        <Row wrap gap={10}>
+          <Button
+            kind={list.count > 0 ? 'outline' : 'primary'}
+            label="Add word"
+            testID="add-word"
+            style={styles.action}
+            onPress={() => navigation.navigate('WordForm', {listId})}
+          />
+          {list.count > 0 && (
+            <Button
+              label="Study"
+              testID="study-list"
+              style={styles.action}
+              onPress={() => startStudy(loadPlan(listScope(list), Date.now()))}
+            />
+          )}
+        </Row>
+      }>
+      <GestureHandlerRootView>
+        <WordList
+          words={words}
+          header={
+            list.count > 0 && (
+              <AppText variant="caption" tone="muted" testID="list-count">
+                {describeList(list)}. Swipe a word left, or open it, to delete
+                it.
+              </AppText>
+            )
+          }
+          empty={
+            <EmptyState
+              icon="create"
+              title="No words yet"
+              message="Add the first word to this list."
+            />
+          }
+          renderRow={({word, onOpen}) => (
+            // The key stops a recycled row from inheriting an open swipe.
+            <SwipeableWord
+              key={word.id}
+              word={word}
+              onOpen={onOpen}
+              onDelete={handleDeleteWord}
+            />
+          )}
+        />
+      </GestureHandlerRootView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({action: {flexGrow: 1, minWidth: '45%'}});
+
+export default ListEditorScreen;

@@ -1,0 +1,60 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm} from 'react-hook-form';
+import Button from '../../components/Button';
+import ListFields from '../../components/ListFields';
+import Panel from '../../components/Panel';
+import Screen from '../../components/Screen';
+import useSingleFlight from '../../components/useSingleFlight';
+import {createList, updateList} from '../../db/lists';
+import {listSchema} from '../../domain/validation';
+import {saved} from '../../store/toastStore';
+import useDiscardGuard from './useDiscardGuard';
+
+/** Names a new list, or renames `route.params.list`. */
+const ListFormScreen = ({navigation, route}) => {
+  const list = route.params?.list;
+  const {control, handleSubmit, formState} = useForm({
+    resolver: zodResolver(listSchema),
+    defaultValues: {name: list?.name ?? '', level: list?.level ?? null},
+  });
+  const [dialog, markSaved] = useDiscardGuard(formState.isDirty);
+
+  const save = async values => {
+    if (list) {
+      await updateList(list.id, values, Date.now());
+      markSaved();
+      navigation.goBack();
+    } else {
+      const listId = await createList({...values, origin: 'user'}, Date.now());
+      markSaved();
+      navigation.replace('ListEditor', {listId});
+    }
+  };
+  const [handleSave] = useSingleFlight(
+    handleSubmit(values => saved(save(values))),
+  );
+
+  return (
+    <Screen
+      title={list ? 'Rename list' : 'New list'}
+      footer={
+        <Button
+          label={list ? 'Save' : 'Create list'}
+          testID="save-list"
+          onPress={handleSave}
+        />
+      }>
+      <Panel>
+        <ListFields
+          control={control}
+          autoFocus
+          returnKeyType="done"
+          onSubmitEditing={handleSave}
+        />
+      </Panel>
+      {dialog}
+    </Screen>
+  );
+};
+
+export default ListFormScreen;

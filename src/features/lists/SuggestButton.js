@@ -1,0 +1,53 @@
+import {useNetworkState} from 'expo-network';
+import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import useSingleFlight from '../../components/useSingleFlight';
+import {cleanText} from '../../domain/text';
+import {translationSuggester} from '../../services/translation';
+import {useSettingsStore} from '../../store/settingsStore';
+
+const SuggestButton = ({form}) => {
+  const offline = useNetworkState().isConnected === false;
+  const language = useSettingsStore(state => state.translationLang);
+  const term = cleanText(useWatch({control: form.control, name: 'term'}));
+  const [unknownTerm, setUnknownTerm] = useState(null);
+
+  const [handleSuggest, asking] = useSingleFlight(async () => {
+    const typed = () => JSON.stringify(form.getValues());
+    const typedBefore = typed();
+    setUnknownTerm(null);
+    const suggestion = await translationSuggester.suggest({term, to: language});
+    if (suggestion === null) {
+      setUnknownTerm(term);
+    } else if (typed() === typedBefore) {
+      form.setValue('translation', suggestion, {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
+    }
+  });
+
+  const note = offline ? 'Offline' : unknownTerm === term && 'No suggestion';
+  return (
+    <>
+      <Button
+        kind="outline"
+        small
+        icon="sparkles"
+        label={asking ? 'Looking it up…' : 'Suggest translation'}
+        testID="suggest"
+        disabled={offline || !term}
+        onPress={handleSuggest}
+      />
+      {note && (
+        <AppText role="alert" variant="caption" tone="muted" center>
+          {note}
+        </AppText>
+      )}
+    </>
+  );
+};
+
+export default SuggestButton;

@@ -1,0 +1,81 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm} from 'react-hook-form';
+import Button from '../../components/Button';
+import FormField from '../../components/FormField';
+import Panel from '../../components/Panel';
+import Screen from '../../components/Screen';
+import useSingleFlight from '../../components/useSingleFlight';
+import {addWords, loadTermKeys, updateWord} from '../../db/lists';
+import {wordSchema} from '../../domain/validation';
+import {saved, showToast} from '../../store/toastStore';
+import SuggestButton from './SuggestButton';
+import useDiscardGuard from './useDiscardGuard';
+
+/** Adds words to a list one after another, or edits `route.params.word`. */
+const WordFormScreen = ({navigation, route}) => {
+  const {listId, word} = route.params;
+  const form = useForm({
+    resolver: async (...input) =>
+      zodResolver(wordSchema(await loadTermKeys(listId, word?.id)))(...input),
+    defaultValues: {
+      term: word?.term ?? '',
+      translation: word?.translation ?? '',
+    },
+  });
+  const [dialog, markSaved] = useDiscardGuard(form.formState.isDirty);
+
+  const save = async values => {
+    if (word) {
+      await updateWord(word.id, values, Date.now());
+      markSaved();
+      navigation.goBack();
+    } else {
+      await addWords(listId, [values], 'user', Date.now());
+      showToast(`Added “${values.term}”`);
+      form.setFocus('term');
+      form.reset();
+    }
+  };
+  const [handleSave] = useSingleFlight(() => saved(form.handleSubmit(save)()));
+
+  const field = {
+    control: form.control,
+    autoCapitalize: 'none',
+    submitBehavior: 'submit',
+    blurOnSubmit: false,
+  };
+  return (
+    <Screen
+      title={word ? 'Edit word' : 'Add word'}
+      footer={
+        <Button
+          label={word ? 'Save' : 'Add word'}
+          testID="save-word"
+          onPress={handleSave}
+        />
+      }>
+      <Panel>
+        <FormField
+          {...field}
+          name="term"
+          label="Italian word"
+          autoFocus
+          autoCorrect={false}
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('translation')}
+        />
+        <FormField
+          {...field}
+          name="translation"
+          label="Translation"
+          returnKeyType="done"
+          onSubmitEditing={handleSave}
+        />
+        <SuggestButton form={form} />
+      </Panel>
+      {dialog}
+    </Screen>
+  );
+};
+
+export default WordFormScreen;

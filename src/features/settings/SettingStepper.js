@@ -1,0 +1,55 @@
+import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText';
+import IconButton from '../../components/IconButton';
+import Labelled from '../../components/Labelled';
+import Row from '../../components/Row';
+import {useSetting} from '../../store/settingsStore';
+
+const SettingStepper = ({
+  field,
+  label,
+  min,
+  max,
+  step,
+  format = String,
+  onChange,
+}) => {
+  const [value, setValue] = useSetting(field);
+  const handleStep = direction => {
+    setValue(Number((value + direction * step).toFixed(1)));
+    onChange?.();
+  };
+  return (
+    <Row gap={0}>
+      <Labelled variant="body" title={label} />
+      <IconButton
+        icon="remove-circle"
+        size={32}
+        label={`${label}: less`}
+        testID={`${field}-less`}
+        disabled={value <= min}
+        onPress={() => handleStep(-1)}
+      />
+      <AppText
+        variant="subhead"
+        center
+        aria-live="polite"
+        testID={field}
+        style={styles.value}>
+        {format(value)}
+      </AppText>
+      <IconButton
+        icon="add-circle"
+        size={32}
+        label={`${label}: more`}
+        testID={`${field}-more`}
+        disabled={value >= max}
+        onPress={() => handleStep(1)}
+      />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({value: {minWidth: 44}});
+
+export default SettingStepper;

@@ -1,0 +1,45 @@
+import Panel from '../../components/Panel';
+import Screen from '../../components/Screen';
+import {TRANSLATION_LANGUAGES} from '../../config/languages';
+import ResetAll from './ResetAll';
+import SettingChoices from './SettingChoices';
+import SettingStepper from './SettingStepper';
+import SettingSwitch from './SettingSwitch';
+import VoiceSettings from './VoiceSettings';
+
+const THEMES = {system: 'System', light: 'Light', dark: 'Dark'};
+
+const SettingsScreen = () => (
+  <Screen title="Settings" tab>
+    <Panel>
+      <SettingChoices field="theme" label="Theme" labels={THEMES} />
+    </Panel>
+    <Panel>
+      <SettingStepper
+        field="dailyNewLimit"
+        label="New words a day"
+        min={5}
+        max={50}
+        step={5}
+      />
+    </Panel>
+    <VoiceSettings />
+    <Panel>
+      <SettingChoices
+        field="translationLang"
+        label="Translation language, for “Suggest translation” only"
+        labels={TRANSLATION_LANGUAGES}
+      />
+    </Panel>
+    <Panel>
+      <SettingSwitch
+        field="monitoringOptIn"
+        label="Send crash reports"
+        detail="Reports go to Bugsnag, and hold none of your words or lists."
+      />
+    </Panel>
+    <ResetAll />
+  </Screen>
+);
+
+export default SettingsScreen;

@@ -1,0 +1,53 @@
+import Bubble from '../../components/Bubble';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Labelled from '../../components/Labelled';
+import Panel from '../../components/Panel';
+import Pending from '../../components/Pending';
+import Screen from '../../components/Screen';
+import {loadStats} from '../../db/overview';
+import {streakOf} from '../../domain/activity';
+import {countOf} from '../../domain/text';
+import {useLiveQuery} from '../../store/useLiveQuery';
+import ActivityPanel from './ActivityPanel';
+import StatusPanel from './StatusPanel';
+
+const hasStudied = ({byStatus, reviewsByDate}) =>
+  byStatus.learning + byStatus.mastered + Object.keys(reviewsByDate).length > 0;
+
+const StatsScreen = ({navigation}) => {
+  const stats = useLiveQuery(loadStats);
+  const {data} = stats;
+  return (
+    <Screen title="Stats" tab>
+      <Pending {...stats} />
+      {data && !hasStudied(data) && (
+        <EmptyState
+          icon="bar-chart"
+          title="Study to see charts"
+          message="Your reviews, streak and words will show here.">
+          <Button
+            label="Choose a topic"
+            onPress={() => navigation.navigate('Topics')}
+          />
+        </EmptyState>
+      )}
+      {data && hasStudied(data) && (
+        <>
+          <Panel row accessible testID="streak">
+            <Bubble icon="flame" fill="coral" />
+            <Labelled
+              variant="title"
+              title={countOf(streakOf(data.reviewsByDate, data.now), 'day')}
+              detail="Current streak"
+            />
+          </Panel>
+          <ActivityPanel reviewsByDate={data.reviewsByDate} now={data.now} />
+          <StatusPanel byStatus={data.byStatus} />
+        </>
+      )}
+    </Screen>
+  );
+};
+
+export default StatsScreen;

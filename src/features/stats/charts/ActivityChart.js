@@ -1,0 +1,54 @@
+import Svg, {Line, Text} from 'react-native-svg';
+import {VictoryBar} from 'victory-native';
+import {FONTS, useColors} from '../../../theme';
+
+const AXIS = 24;
+
+/** `days` are {label, reviews}, today last. Bars carry their figure where there is room for it. */
+const ActivityChart = ({days, width, height}) => {
+  const colors = useColors();
+  const most = Math.max(1, ...days.map(day => day.reviews));
+  const slot = width / days.length;
+  const peak = days.findLastIndex(day => day.reviews === most);
+  const fitsAll = slot >= String(most).length * 7.5 + 2;
+  const last = days.length - 1;
+  const isLabelled = index =>
+    fitsAll || index === last || (index === peak && last - peak > 2);
+  const lettering = {fill: colors.muted, fontFamily: FONTS.bold, fontSize: 12};
+  return (
+    <Svg width={width} height={height}>
+      <VictoryBar
+        standalone={false}
+        width={width}
+        height={height}
+        padding={{top: AXIS, bottom: AXIS, left: 6, right: 6}}
+        domain={{x: [-0.5, last + 0.5], y: [0, most]}}
+        data={days
+          .map(({reviews}, x) => ({x, y: reviews}))
+          .filter(({y}) => y > 0)}
+        barWidth={slot * 0.62}
+        cornerRadius={{top: Math.min(3, slot * 0.2)}}
+        labels={({datum}) => (isLabelled(datum.x) ? String(datum.y) : null)}
+        style={{
+          data: {fill: colors.marks.blue},
+          labels: {...lettering, padding: 4},
+        }}
+      />
+      <Line
+        x1={0}
+        x2={width}
+        y1={height - AXIS}
+        y2={height - AXIS}
+        stroke={colors.outline}
+      />
+      <Text {...lettering} x={0} y={height - 6}>
+        {days[0].label}
+      </Text>
+      <Text {...lettering} x={width} y={height - 6} textAnchor="end">
+        Today
+      </Text>
+    </Svg>
+  );
+};
+
+export default ActivityChart;

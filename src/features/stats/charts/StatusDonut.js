@@ -1,0 +1,26 @@
+import Svg from 'react-native-svg';
+import {VictoryPie} from 'victory-native';
+import {useColors} from '../../../theme';
+
+/** `slices` are {count, color}. */
+const StatusDonut = ({slices, size}) => {
+  const colors = useColors();
+  const shown = slices.filter(({count}) => count > 0);
+  return (
+    <Svg width={size} height={size}>
+      <VictoryPie
+        standalone={false}
+        width={size}
+        height={size}
+        padding={2}
+        innerRadius={size * 0.3}
+        data={shown.map(({count}) => ({y: count}))}
+        colorScale={shown.map(({color}) => color)}
+        labels={() => null}
+        style={{data: {stroke: colors.card, strokeWidth: 0.5}}}
+      />
+    </Svg>
+  );
+};
+
+export default StatusDonut;

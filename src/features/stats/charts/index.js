@@ -1,0 +1,2 @@
+export {default as ActivityChart} from './ActivityChart';
+export {default as StatusDonut} from './StatusDonut';
