@@ -1,0 +1,34 @@
+import {hide as hideSplash} from 'expo-splash-screen';
+import {StatusBar} from 'expo-status-bar';
+import {useEffect} from 'react';
+import {
+  SafeAreaProvider,
+  initialWindowMetrics,
+} from 'react-native-safe-area-context';
+import {OpenApp, StorageProblem} from './src/navigation';
+import {useLaunchStore} from './src/store/launchStore';
+import {SchemeContext, useChosenScheme} from './src/theme';
+
+const App = () => {
+  const scheme = useChosenScheme();
+  const ready = useLaunchStore(state => state.ready);
+  const problem = useLaunchStore(state => state.problem);
+
+  useEffect(() => {
+    if (ready) {
+      hideSplash();
+    }
+  }, [ready]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SchemeContext value={scheme}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        {ready &&
+          (problem ? <StorageProblem problem={problem} /> : <OpenApp />)}
+      </SchemeContext>
+    </SafeAreaProvider>
+  );
+};
+
+export default App;

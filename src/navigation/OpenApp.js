@@ -1,0 +1,38 @@
+import {useEffect} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import Toast from '../components/Toast';
+import {applyAppearance} from '../services/appearance';
+import {reportCrash, setCrashReporting} from '../services/crashReports';
+import {useLaunchStore} from '../store/launchStore';
+import {useSettingsStore} from '../store/settingsStore';
+import {watchVoice} from '../store/voiceStore';
+import {useColors} from '../theme';
+import CrashScreen from './CrashScreen';
+import Navigation from './Navigation';
+import {preloadScreens} from './screens';
+
+/** The app once its database is open: the screens, and the services that follow the settings. */
+const OpenApp = () => {
+  const {page} = useColors();
+  const theme = useSettingsStore(state => state.theme);
+  const monitoringOptIn = useSettingsStore(state => state.monitoringOptIn);
+
+  useEffect(() => applyAppearance(theme, page), [theme, page]);
+  useEffect(() => {
+    setCrashReporting(monitoringOptIn);
+  }, [monitoringOptIn]);
+  useEffect(() => {
+    useLaunchStore.getState().finish();
+    preloadScreens();
+    return watchVoice();
+  }, []);
+
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash}>
+      <Navigation />
+      <Toast />
+    </ErrorBoundary>
+  );
+};
+
+export default OpenApp;

@@ -1,0 +1,30 @@
+import {reloadAppAsync} from 'expo';
+import Problem from '../components/Problem';
+
+const PROBLEMS = {
+  otherTab: {
+    title: 'Open in another tab',
+    message:
+      'Your words can be open in one tab at a time. Close the other tab, then try again.',
+  },
+  newer: {
+    title: 'Update the app',
+    message:
+      'Your words were saved by a newer version of this app. Update it to open them. Nothing has been changed.',
+  },
+  unopened: {
+    title: 'Could not open your words',
+    message:
+      'Nothing has been changed or deleted. Check that the device has free storage, then try again.',
+  },
+};
+
+const StorageProblem = ({problem}) => (
+  <Problem
+    {...PROBLEMS[problem]}
+    action="Try again"
+    onAction={() => reloadAppAsync()}
+  />
+);
+
+export default StorageProblem;

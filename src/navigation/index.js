@@ -1,0 +1,2 @@
+export {default as OpenApp} from './OpenApp';
+export {default as StorageProblem} from './StorageProblem';
