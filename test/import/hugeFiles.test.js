@@ -66,6 +66,7 @@ test.each([
     () => `a,b\n${fill(`${'"a'.repeat(5000)}\n`)}`,
     '1 valid, 524 invalid',
   ],
+  ['bare quotes.csv', () => fill('"\n'), ROWS],
   ['one line.csv', () => fill('a,'), 'No words found'],
   ['500 MB unpacked.xlsx', bomb(500 * MEGABYTE), UNPACKS],
   ['500 MB declared as 1 KB.xlsx', bomb(1024), UNPACKS],
@@ -76,6 +77,14 @@ test.each([
     withSheetEdit(
       '</sheetData>',
       '$&<hyperlinks><hyperlink ref="A1:XFD1048576" location="A1"/></hyperlinks>',
+    ),
+    ONE_WORD,
+  ],
+  [
+    'blank cells far right.xlsx',
+    withSheetEdit(
+      '</sheetData>',
+      `${Array.from({length: 60000}, (_, index) => `<row><c r="XFD${index + 2}" t="str"/></row>`).join('')}$&`,
     ),
     ONE_WORD,
   ],

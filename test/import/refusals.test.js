@@ -60,6 +60,13 @@ describe('a file with no words', () => {
     expectRefusal(fileOf(text), NO_WORDS, /no rows/),
   );
 
+  test('on a cover sheet', () =>
+    expectRefusal(
+      workbookOf([[['Notes']], [['pane', 'bread']]]),
+      NO_WORDS,
+      /only the first sheet/,
+    ));
+
   test('that has one column', () =>
     expectRefusal(fileOf('pane\nvino'), NO_WORDS, /one column/));
 

@@ -1,4 +1,4 @@
-// A table is `{rows: [{line, cells, problem?}], labels?, metadataColumns?}`.
+// A table is `{rows: [{line, cells, problem?}], labels?, metadataColumns?, sheetCount?}`.
 // It holds no blank rows, and `cells` may have holes.
 
 import {
@@ -14,7 +14,7 @@ const MAX_CELL_LENGTH = 1000;
 
 export const isFilled = cell => Boolean(cell?.trim());
 
-/** Adds a row unless it is blank, and stops a reader as soon as it passes a limit. */
+/** Adds a row, and stops a reader as soon as it passes a limit. */
 export const addRow = (rows, row) => {
   const cells = row.cells
     .slice(0, MAX_COLUMNS)
@@ -22,9 +22,7 @@ export const addRow = (rows, row) => {
   if (row.cells.slice(MAX_COLUMNS).some(isFilled)) {
     throw tooManyColumns();
   }
-  if (cells.some(isFilled)) {
-    rows.push({...row, cells});
-  }
+  rows.push({...row, cells});
   if (rows.length > MAX_ROWS + MAX_HEADING_ROWS) {
     throw tooManyRows();
   }

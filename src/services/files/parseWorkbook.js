@@ -1,10 +1,6 @@
 import {read, utils} from 'xlsx';
-import {
-  ImportError,
-  NO_WORDS,
-  UNREADABLE,
-} from '../../domain/import/ImportError';
-import {addRow} from '../../domain/import/table';
+import {ImportError, UNREADABLE} from '../../domain/import/ImportError';
+import {addRow, isFilled} from '../../domain/import/table';
 import {repackWorkbook} from './repackWorkbook';
 
 const XLSX_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
@@ -41,25 +37,33 @@ const firstVisibleSheet = bytes => {
 
 const shownText = cell => (cell.t === 'e' ? '' : utils.format_cell(cell));
 
-const rowsOf = bytes => {
+const filledCells = row => {
+  const cells = [];
+  for (const [index, cell] of Object.entries(row)) {
+    const text = shownText(cell);
+    if (isFilled(text)) {
+      cells[index] = text;
+    }
+  }
+  return cells;
+};
+
+const tableOf = bytes => {
   const {grid = [], sheetCount} = firstVisibleSheet(checkedBytes(bytes));
   const rows = [];
   // A sheet's declared range can be huge or wrong, so only real cells are visited.
-  for (const [index, cells] of Object.entries(grid)) {
-    addRow(rows, {line: Number(index) + 1, cells: cells.map(shownText)});
+  for (const [index, row] of Object.entries(grid)) {
+    const cells = filledCells(row);
+    if (cells.length > 0) {
+      addRow(rows, {line: Number(index) + 1, cells});
+    }
   }
-  if (rows.length === 0 && sheetCount > 1) {
-    throw new ImportError(
-      NO_WORDS,
-      'The first sheet is empty, and only the first sheet is read. Move the sheet with your words to the front.',
-    );
-  }
-  return rows;
+  return {rows, sheetCount};
 };
 
 export const parseWorkbook = bytes => {
   try {
-    return {rows: rowsOf(bytes)};
+    return tableOf(bytes);
   } catch (error) {
     if (error instanceof ImportError) {
       throw error;

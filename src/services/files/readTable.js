@@ -22,10 +22,10 @@ const loadWorkbookParser = async () =>
 const readText = async bytes => (await loadCsvParser())(decodeText(bytes));
 
 const readWorkbook = async bytes => {
-  const {rows} = (await loadWorkbookParser())(bytes);
+  const {rows, sheetCount} = (await loadWorkbookParser())(bytes);
   const [column, ...otherColumns] = filledColumns(rows);
   if (otherColumns.length > 0) {
-    return {rows};
+    return {rows, sheetCount};
   }
   // Excel leaves a CSV in one column when it expects another separator.
   const table = (await loadCsvParser())(
@@ -33,6 +33,7 @@ const readWorkbook = async bytes => {
   );
   return {
     ...table,
+    sheetCount,
     rows: table.rows.map(row => ({...row, line: rows[row.line - 1].line})),
   };
 };
@@ -56,20 +57,28 @@ const checkSize = size => {
   }
 };
 
+const noWords = (table, cause) =>
+  new ImportError(
+    NO_WORDS,
+    table.sheetCount > 1
+      ? 'The first sheet has no words with translations, and only the first sheet is read. Move the sheet with your words to the front.'
+      : cause,
+  );
+
 const checkShape = table => {
   const rowCount = wordRowsOf(table).length;
   if (rowCount > MAX_ROWS) {
     throw tooManyRows();
   }
   if (rowCount === 0) {
-    throw new ImportError(
-      NO_WORDS,
+    throw noWords(
+      table,
       'The file has no rows of words. Put each word in the first column and its translation in the second.',
     );
   }
   if (layoutOf(table).translationColumn === undefined) {
-    throw new ImportError(
-      NO_WORDS,
+    throw noWords(
+      table,
       'The file has only one column. Put each translation in a second column, or after a comma, semicolon or tab.',
     );
   }
@@ -91,7 +100,7 @@ export const readTable = async file => {
       ? error
       : new ImportError(
           UNREADABLE,
-          'The file or its reader could not be loaded. Check your connection, or save the file on this device, and try again.',
+          'It could not be opened. Save it on this device or check your connection, then try again.',
         );
   }
 };
