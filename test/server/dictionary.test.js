@@ -1,0 +1,55 @@
+const {
+  loadEntries,
+  readTopicWords,
+  readTranslations,
+  senseKey,
+} = require('../../server/dictionary/entries');
+const {createTranslator} = require('../../server/dictionary/translator');
+const {TRANSLATION_LANGUAGES} = require('../../src/config/languages');
+
+const entries = loadEntries();
+const translate = createTranslator(entries);
+const rowKeys = readTranslations().map(senseKey);
+
+test.each(Object.keys(TRANSLATION_LANGUAGES))(
+  'every A1 word has a translation in %s',
+  to => {
+    const lacking = entries
+      .filter(({level}) => level === 'A1')
+      .filter(entry => !entry.translations[to] || !translate(entry.term, to));
+    expect(lacking.map(senseKey)).toEqual([]);
+  },
+);
+
+test('every row of translations.tsv belongs to one word', () => {
+  const wordKeys = readTopicWords().map(senseKey);
+  const stray = rowKeys.filter(
+    key => wordKeys.filter(other => other === key).length !== 1,
+  );
+  expect(stray).toEqual([]);
+});
+
+test('no word has two rows', () => {
+  expect(rowKeys.filter((key, at) => rowKeys.indexOf(key) !== at)).toEqual([]);
+});
+
+test('every bundled word and listed form is known in English', () => {
+  const unknown = entries
+    .flatMap(({term, plural, feminine, present = [], participle}) => [
+      term,
+      plural,
+      feminine,
+      participle,
+      ...present,
+    ])
+    .filter(form => form && !translate(form, 'en'));
+  expect(unknown).toEqual([]);
+});
+
+test('every noun with its article gives that noun', () => {
+  const wrong = entries.filter(
+    ({pos, article, term, translation}) =>
+      pos === 'noun' && translate(`${article} ${term}`, 'en') !== translation,
+  );
+  expect(wrong.map(senseKey)).toEqual([]);
+});
