@@ -46,7 +46,11 @@ module.exports = {
       'error',
       {zones: [...upwardImports, ...importsBetweenFeatures]},
     ],
-    'import/no-unresolved': ['error', {commonjs: true}],
+    // expo-status-bar ships only TypeScript source, which the resolver does not look for.
+    'import/no-unresolved': [
+      'error',
+      {commonjs: true, ignore: ['^expo-status-bar$']},
+    ],
   },
   overrides: [
     {

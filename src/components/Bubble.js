@@ -3,6 +3,11 @@ import {FILLS} from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
+const withSquareCorner = borderRadius => ({
+  borderRadius,
+  borderBottomLeftRadius: 0,
+});
+
 /** The speech-bubble shape, holding an icon or a short label. */
 const Bubble = ({fill = 'blue', icon, label, size = 48, testID}) => (
   <View
@@ -11,7 +16,7 @@ const Bubble = ({fill = 'blue', icon, label, size = 48, testID}) => (
       styles.bubble,
       {backgroundColor: FILLS[fill]},
       icon
-        ? {width: size, height: size, borderRadius: size * 0.4}
+        ? {width: size, height: size, ...withSquareCorner(size * 0.38)}
         : styles.badge,
     ]}>
     {icon ? (
@@ -25,12 +30,8 @@ const Bubble = ({fill = 'blue', icon, label, size = 48, testID}) => (
 );
 
 const styles = StyleSheet.create({
-  bubble: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderBottomLeftRadius: 0,
-  },
-  badge: {paddingHorizontal: 10, paddingVertical: 3, borderRadius: 13},
+  bubble: {alignItems: 'center', justifyContent: 'center'},
+  badge: {paddingHorizontal: 10, paddingVertical: 3, ...withSquareCorner(13)},
 });
 
 export default Bubble;

@@ -5,7 +5,7 @@ import Row from './Row';
 import Tappable from './Tappable';
 
 /** One choice among pills. An option is {value, label, spokenLabel?, testID?}. */
-const Choices = ({label, hideLabel, options, value, onChange}) => {
+const Choices = ({label, hideLabel, twoColumns, options, value, onChange}) => {
   const styles = useStyles();
   return (
     <View style={styles.group}>
@@ -21,7 +21,11 @@ const Choices = ({label, hideLabel, options, value, onChange}) => {
               aria-label={option.spokenLabel}
               testID={option.testID}
               onPress={() => onChange(option.value)}
-              style={[styles.pill, chosen && styles.chosen]}>
+              style={[
+                styles.pill,
+                twoColumns && styles.half,
+                chosen && styles.chosen,
+              ]}>
               <AppText bold={chosen} center>
                 {option.label}
               </AppText>
@@ -46,6 +50,7 @@ const useStyles = themed(colors =>
       borderColor: colors.inset,
       backgroundColor: colors.inset,
     },
+    half: {minWidth: '48%'},
     chosen: {backgroundColor: colors.selected, borderColor: colors.link},
   }),
 );

@@ -1,9 +1,26 @@
+import {useEffect, useState} from 'react';
 import Button from './Button';
 import EmptyState from './EmptyState';
+import Working from './Working';
 
-/** Stands in for data that has not come. Reads take a few frames, so only a failure shows. */
-const Pending = ({error, reload}) =>
-  error ? (
+// Most reads take a frame or two, and a spinner for that long is only a flicker.
+const NOTICED_MS = 400;
+
+const Loading = () => {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), NOTICED_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return slow && <Working label="Loading…" />;
+};
+
+/** Stands in for the `data` of a query until it has come. */
+const Pending = ({data, error, reload}) => {
+  if (!error) {
+    return data === undefined && <Loading />;
+  }
+  return (
     <EmptyState
       icon="alert"
       fill="coral"
@@ -11,6 +28,7 @@ const Pending = ({error, reload}) =>
       message="Nothing has been lost.">
       <Button label="Try again" onPress={reload} />
     </EmptyState>
-  ) : null;
+  );
+};
 
 export default Pending;

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {createSearch} from '../domain/search';
 import {SIZE} from '../theme';
 import AppText from './AppText';
+import ListCell from './ListCell';
 import TextField from './TextField';
 
 const NONE = [];
@@ -43,6 +44,7 @@ const WordList = ({words = NONE, header, empty, renderRow}) => {
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
         <View style={styles.header}>

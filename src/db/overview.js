@@ -2,6 +2,7 @@
 import {MINUTE, startOfDay} from '../domain/days';
 import {read} from './connection';
 import {selectAllowance} from './plans';
+import {selectUnfinished} from './sessions';
 import {WORD, WORDS_WITH_PROGRESS, flatten} from './words';
 
 const FAVOURITES_SHOWN = 20;
@@ -43,6 +44,7 @@ export const loadHome = now =>
       favourites: home.favourites.map(flatten),
       counts,
       allowance: await selectAllowance(db, now),
+      unfinished: await selectUnfinished(db, now),
     };
   });
 

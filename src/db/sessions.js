@@ -1,10 +1,11 @@
-// Saves a study session step by step. Each function resolves to {session, card}.
+// Saves a study session step by step. Each change resolves to {session, card}.
 import {randomUUID} from 'expo-crypto';
 import {localDate} from '../domain/days';
 import {isRating, progressAfter} from '../domain/scheduler';
 import {chosenScope} from '../domain/scopes';
 import {
   catchUpStep,
+  positionOf,
   queueOf,
   withStep,
   withoutLastStep,
@@ -119,24 +120,24 @@ const selectCaughtUp = async (db, id, now) => {
   return {session: step ? withStep(saved, step) : saved, changed: !!step};
 };
 
-/** The latest of today's sessions that still has a card to show, or null. */
-export const loadUnfinishedSession = now =>
-  read(async db => {
-    const ids = await db.json(
-      `SELECT json_group_array(last.session_id ORDER BY last.id DESC)
-       FROM session JOIN session_step last
-         ON last.id = (SELECT max(id) FROM session_step WHERE session_id = session.id)
-       WHERE last.local_date = ? AND last.cards_left > 0`,
-      localDate(now),
-    );
-    for (const id of ids) {
-      const {session} = await selectCaughtUp(db, id, now);
-      if (queueOf(session).length > 0) {
-        return session;
-      }
+/** {id, title, passed, total} of the latest of today's sessions that still has a card, or null. */
+export const selectUnfinished = async (db, now) => {
+  const ids = await db.json(
+    `SELECT json_group_array(last.session_id ORDER BY last.id DESC)
+     FROM session JOIN session_step last
+       ON last.id = (SELECT max(id) FROM session_step WHERE session_id = session.id)
+     WHERE last.local_date = ? AND last.cards_left > 0`,
+    localDate(now),
+  );
+  for (const id of ids) {
+    const {session} = await selectCaughtUp(db, id, now);
+    const {passed, total} = positionOf(session);
+    if (passed < total) {
+      return {id, title: session.scope.title, passed, total};
     }
-    return null;
-  });
+  }
+  return null;
+};
 
 export const resumeSession = (id, now) =>
   write(async db => {

@@ -30,7 +30,7 @@ const useStyles = themed(colors =>
       borderRadius: RADIUS.row,
       backgroundColor: colors.inset,
     },
-    labels: {justifyContent: 'space-between'},
+    labels: {justifyContent: 'space-between', rowGap: 0},
   }),
 );
 

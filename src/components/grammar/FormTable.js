@@ -1,25 +1,28 @@
 import {StyleSheet, View} from 'react-native';
 import {spokenForm} from '../../domain/conjugation';
+import {FILLS} from '../../theme';
 import AppText from '../AppText';
 import Row from '../Row';
 import SpeakButton from '../SpeakButton';
 import Fact from './Fact';
 
 const FormLine = ({label, form, irregular, speakable}) => (
-  <Row gap={6} style={speakable && styles.roomy}>
+  <Row gap={2} style={speakable && styles.roomy}>
     <AppText
       variant="caption"
       tone="muted"
       style={speakable ? styles.wideLabel : styles.label}>
       {label}
     </AppText>
-    <AppText
-      lang="it"
-      tone={irregular ? 'danger' : 'text'}
-      bold
-      style={[styles.form, irregular && styles.irregular]}>
-      {form}
-    </AppText>
+    <View style={styles.cell}>
+      <AppText
+        lang="it"
+        tone={irregular ? 'onFill' : 'text'}
+        bold
+        style={[styles.form, irregular && styles.irregular]}>
+        {form}
+      </AppText>
+    </View>
     {speakable && (
       <SpeakButton
         text={spokenForm(form)}
@@ -38,10 +41,10 @@ const FormTable = ({label, rows, speakable}) => {
   const legend = irregular.length > 0 && (
     <AppText
       variant="caption"
-      tone="danger"
+      tone="onFill"
       role="note"
       aria-label={`Irregular: ${irregular.join(', ')}`}
-      style={styles.irregular}>
+      style={[styles.form, styles.irregular]}>
       irregular
     </AppText>
   );
@@ -61,13 +64,14 @@ const FormTable = ({label, rows, speakable}) => {
 };
 
 const styles = StyleSheet.create({
-  columns: {alignItems: 'flex-start', columnGap: 8},
-  column: {flexGrow: 1, maxWidth: '100%'},
+  columns: {alignItems: 'flex-start', columnGap: 4, rowGap: 2},
+  column: {flexGrow: 1, gap: 2, maxWidth: '100%'},
   roomy: {minHeight: 30},
-  label: {minWidth: 38},
+  label: {minWidth: 40},
   wideLabel: {minWidth: 64},
-  form: {flexGrow: 1, flexShrink: 1},
-  irregular: {textDecorationLine: 'underline'},
+  cell: {flexGrow: 1, flexShrink: 1, alignItems: 'flex-start'},
+  form: {maxWidth: '100%', paddingHorizontal: 5, borderRadius: 6},
+  irregular: {backgroundColor: FILLS.yellow},
 });
 
 export default FormTable;

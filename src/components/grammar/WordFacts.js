@@ -6,6 +6,7 @@ import Row from '../Row';
 import SpeakButton from '../SpeakButton';
 import Fact from './Fact';
 import FormTable from './FormTable';
+import Note from './Note';
 
 const OneForm = ({label, form}) => (
   <Fact
@@ -59,22 +60,14 @@ const WordFacts = ({word, full}) => (
         <SpeakButton text={word.example.it} label="Say the example" size={20} />
       </Row>
     )}
-    {word.note && (
-      <AppText variant="caption" style={styles.note}>
-        <AppText variant="caption" tone="muted" bold>
-          Note:{' '}
-        </AppText>
-        {word.note}
-      </AppText>
-    )}
+    {word.note && <Note text={word.note} />}
   </View>
 );
 
 const styles = StyleSheet.create({
   facts: {gap: 6},
   shrink: {flexShrink: 1},
-  example: {paddingHorizontal: 12, paddingVertical: 4},
-  note: {paddingHorizontal: 12},
+  example: {paddingLeft: 12, paddingVertical: 4},
 });
 
 export default WordFacts;

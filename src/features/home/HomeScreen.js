@@ -18,7 +18,7 @@ const HomeScreen = () => {
       {data ? (
         <View style={styles.sections}>
           <View style={styles.today}>
-            <ContinuePanel />
+            {data.unfinished && <ContinuePanel unfinished={data.unfinished} />}
             <DuePanel counts={data.counts} now={data.now} />
             <Totals counts={data.counts} />
           </View>

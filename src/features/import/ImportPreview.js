@@ -16,7 +16,7 @@ import ColumnChoice from './ColumnChoice';
 import FileSummary from './FileSummary';
 import PreviewRows from './PreviewRows';
 import TargetChoice from './TargetChoice';
-import Working from './Working';
+import Working from '../../components/Working';
 
 const ImportPreview = ({fileName, table, onPickAnother}) => {
   const navigation = useNavigation();

@@ -7,7 +7,7 @@ import {pickFile} from '../../services/files/pickFile';
 import {readTable} from '../../services/files/readTable';
 import ImportRefusal from './ImportRefusal';
 import ImportPreview from './ImportPreview';
-import Working from './Working';
+import Working from '../../components/Working';
 
 const ImportScreen = () => {
   const [{file, table, error, reading}, setState] = useState({});

@@ -1,7 +1,7 @@
 import Choices from '../../components/Choices';
 import {useSetting} from '../../store/settingsStore';
 
-const SettingChoices = ({field, label, labels}) => {
+const SettingChoices = ({field, labels, ...props}) => {
   const [chosen, setChosen] = useSetting(field);
   const options = Object.keys(labels).map(value => ({
     value,
@@ -9,12 +9,7 @@ const SettingChoices = ({field, label, labels}) => {
     testID: `${field}-${value}`,
   }));
   return (
-    <Choices
-      label={label}
-      options={options}
-      value={chosen}
-      onChange={setChosen}
-    />
+    <Choices {...props} options={options} value={chosen} onChange={setChosen} />
   );
 };
 

@@ -29,6 +29,7 @@ const SettingsScreen = () => (
         field="translationLang"
         label="Translation language, for “Suggest translation” only"
         labels={TRANSLATION_LANGUAGES}
+        twoColumns
       />
     </Panel>
     <Panel>

@@ -28,10 +28,11 @@ const CardBack = ({word, prompt}) => {
         {onTop && question}
       </CardTools>
       <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
+        <View style={styles.spare} />
         <View style={styles.answer}>
           <Headword
             {...prompt.answer}
-            largest={word.present ? 32 : 38}
+            largest={word.present ? 34 : 40}
             testID="card-translation"
           />
           {word.pos && !word.present && (
@@ -42,6 +43,7 @@ const CardBack = ({word, prompt}) => {
           {!onTop && question}
         </View>
         <WordFacts word={word} />
+        <View style={styles.spare} />
       </ScrollView>
     </>
   );
@@ -49,8 +51,10 @@ const CardBack = ({word, prompt}) => {
 
 const styles = StyleSheet.create({
   question: {maxWidth: '100%'},
-  body: {flexGrow: 1, gap: 8, paddingHorizontal: 2, paddingBottom: 12},
-  answer: {flexGrow: 1, justifyContent: 'center', gap: 2},
+  body: {flexGrow: 1, paddingHorizontal: 2, paddingBottom: 12},
+  answer: {flexGrow: 1, paddingBottom: 8, justifyContent: 'center', gap: 2},
+  // Spare height is shared above and below, so the grammar stays near the answer.
+  spare: {flexGrow: 1},
 });
 
 export default CardBack;

@@ -6,7 +6,7 @@ import {useSessionStore} from '../../store/sessionStore';
 import {useStartStudy} from '../../store/useStartStudy';
 
 /** The most useful way on, and a round of the words just missed. */
-const NextSteps = ({ending: {due, newCount, missed}, waiting}) => {
+const NextSteps = ({ending: {due, newCount, missed}, waiting, style}) => {
   const {scope, practice} = useSessionStore(state => state.session);
   const stopped = useSessionStore(state => state.stopped);
   const setStopped = useSessionStore(state => state.setStopped);
@@ -39,7 +39,7 @@ const NextSteps = ({ending: {due, newCount, missed}, waiting}) => {
       ),
     );
 
-  const shared = {kind: 'outline', small: true, waiting};
+  const shared = {kind: 'outline', small: true, waiting, style};
   return (
     <>
       {onward && <Button {...shared} {...onward} testID="next-step" />}

@@ -25,7 +25,7 @@ const RatingButtons = ({waiting}) => {
         disabled={waiting}
         style={[styles.half, styles.button, {backgroundColor: FILLS[fill]}]}
         onPress={() => rate(rating)}>
-        <AppText variant="subhead" tone="onFill">
+        <AppText variant="subhead" tone="onFill" center style={styles.label}>
           {label}
         </AppText>
         {interval && (
@@ -53,6 +53,7 @@ const RatingButtons = ({waiting}) => {
 
 const styles = StyleSheet.create({
   half: {flexGrow: 1, minWidth: '47%'},
+  label: {minWidth: 56},
   button: {
     minHeight: RATING_HEIGHT,
     alignItems: 'center',

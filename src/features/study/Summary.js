@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import Bubble from '../../components/Bubble';
 import Button from '../../components/Button';
 import Panel from '../../components/Panel';
+import Row from '../../components/Row';
 import {useSessionStore} from '../../store/sessionStore';
 import {useLiveQuery} from '../../store/useLiveQuery';
 import {SIZE} from '../../theme';
@@ -42,15 +43,18 @@ const Summary = () => {
         <SummaryWords title="Newly mastered" words={ending?.mastered} />
         <SummaryWords title="Missed" words={ending?.missed} />
       </ScrollView>
-      <View style={styles.footer}>
-        {ending && <NextSteps ending={ending} waiting={waiting} />}
+      <Row wrap style={styles.footer}>
+        {ending && (
+          <NextSteps ending={ending} waiting={waiting} style={styles.action} />
+        )}
         <Button
           label="Done"
           testID="done"
           waiting={waiting}
+          style={styles.action}
           onPress={navigation.goBack}
         />
-      </View>
+      </Row>
     </View>
   );
 };
@@ -65,7 +69,12 @@ const styles = StyleSheet.create({
     paddingBottom: 4,
   },
   result: {alignItems: 'center', paddingVertical: 24},
-  footer: {gap: 8, paddingHorizontal: SIZE.gutter, paddingVertical: 12},
+  footer: {
+    alignItems: 'stretch',
+    paddingHorizontal: SIZE.gutter,
+    paddingVertical: 12,
+  },
+  action: {flexGrow: 1, flexBasis: 250},
 });
 
 export default Summary;

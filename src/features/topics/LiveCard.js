@@ -27,7 +27,9 @@ const LiveCard = ({plan, latestPlan}) => {
         />
       </CardSurface>
       <AppText variant="caption" tone="muted" center testID="plan">
-        {session.practice ? describeRest(plan, Date.now()) : describePlan(plan)}
+        {session.practice
+          ? describeRest(plan, Date.now())
+          : `This session: ${describePlan(plan)}`}
       </AppText>
       <Row wrap gap={10}>
         <Button

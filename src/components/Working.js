@@ -1,7 +1,7 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import AppText from '../../components/AppText';
-import Row from '../../components/Row';
-import {SIZE, useColors} from '../../theme';
+import AppText from './AppText';
+import Row from './Row';
+import {SIZE, useColors} from '../theme';
 
 const Working = ({label}) => (
   <Row style={styles.working}>
