@@ -5,9 +5,4 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs on WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 
-// A module runs when it is first used, not at launch.
-config.transformer.getTransformOptions = async () => ({
-  transform: {experimentalImportSupport: true, inlineRequires: true},
-});
-
 module.exports = config;

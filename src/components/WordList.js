@@ -37,13 +37,13 @@ const WordList = ({words = NONE, header, empty, renderRow}) => {
     <FlashList
       ref={list}
       data={found}
-      keyExtractor={word => word.id}
       renderItem={({item}) =>
         renderRow({word: item, onOpen: handleOpen, searching})
       }
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      drawDistance={120}
       CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={

@@ -9,27 +9,28 @@ export const deferred = importModule => {
   let loaded;
   const load = async () => {
     loaded = await importModule();
+    return loaded;
   };
 
-  const component = name => {
+  const component = pick => {
     const Deferred = props => {
-      const [attempt, setAttempt] = useState({});
+      const [{module, error}, setAttempt] = useState({module: loaded});
       useEffect(() => {
-        if (!loaded && !attempt.error) {
+        if (!module && !error) {
           load().then(
-            () => setAttempt({}),
-            error => setAttempt({error}),
+            result => setAttempt({module: result}),
+            failure => setAttempt({error: failure}),
           );
         }
-      }, [attempt]);
-      if (!loaded) {
-        return <Pending error={attempt.error} reload={() => setAttempt({})} />;
+      }, [module, error]);
+      if (!module) {
+        return <Pending error={error} reload={() => setAttempt({})} />;
       }
-      const Component = loaded[name];
+      const Component = pick(module);
       return <Component {...props} />;
     };
     return Deferred;
   };
 
-  return {component, preload: () => load().catch(() => {})};
+  return {component, preload: () => load().catch(() => null)};
 };

@@ -28,7 +28,7 @@ export const WORD = `json_object(
   'favorite', json(iif(p.favorite, 'true', 'false')))`;
 
 /** Gives a stored word the shape that it has in the content files. */
-export const flatten = ({details, ...word}) => Object.assign(word, details);
+export const flatten = word => Object.assign(word, word.details);
 
 const SELECT_CARD = `
   SELECT json_array(${WORD}, w.list_id,

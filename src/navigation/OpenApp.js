@@ -9,7 +9,7 @@ import {watchVoice} from '../store/voiceStore';
 import {useColors} from '../theme';
 import CrashScreen from './CrashScreen';
 import Navigation from './Navigation';
-import {preloadScreens} from './screens';
+import {warmUpStudy} from './screens';
 
 /** The app once its database is open: the screens, and the services that follow the settings. */
 const OpenApp = () => {
@@ -22,8 +22,8 @@ const OpenApp = () => {
     setCrashReporting(monitoringOptIn);
   }, [monitoringOptIn]);
   useEffect(() => {
-    useLaunchStore.getState().finish();
-    preloadScreens();
+    useLaunchStore.getState().updateContent();
+    warmUpStudy();
     return watchVoice();
   }, []);
 

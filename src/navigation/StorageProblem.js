@@ -5,7 +5,7 @@ const PROBLEMS = {
   otherTab: {
     title: 'Open in another tab',
     message:
-      'Your words can be open in one tab at a time. Close the other tab, then try again.',
+      'Your words can be open in one tab at a time. Close the other tab to carry on here.',
   },
   newer: {
     title: 'Update the app',

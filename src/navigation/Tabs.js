@@ -1,9 +1,15 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {enableScreens, screensEnabled} from 'react-native-screens';
 import Icon from '../components/Icon';
 import {FONTS, useColors} from '../theme';
 import {TABS} from './screens';
+
+// Off by default on the web, where the other tabs would stay within the keyboard's reach.
+if (!screensEnabled()) {
+  enableScreens();
+}
 
 const Tab = createBottomTabNavigator();
 

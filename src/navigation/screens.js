@@ -1,40 +1,41 @@
 import {deferred} from '../components/deferred';
 import {HomeScreen} from '../features/home';
 
-const later = deferred(() => import('./laterScreens'));
+const later = deferred(() => import('./laterFeatures'));
 
-export const preloadScreens = later.preload;
+/** Starts up the way to the first card now, rather than under the first tap. */
+export const warmUpStudy = async () => {
+  const features = await later.preload();
+  if (features) {
+    setTimeout(features.study);
+    setTimeout(features.topics);
+  }
+};
 
-export const TABS = [
-  {name: 'Home', icon: 'home', component: HomeScreen},
-  {name: 'Topics', icon: 'grid', component: later.component('TopicsScreen')},
-  {name: 'Lists', icon: 'albums', component: later.component('ListsScreen')},
-  {name: 'Stats', icon: 'bar-chart', component: later.component('StatsScreen')},
-  {
-    name: 'Settings',
-    icon: 'settings',
-    component: later.component('SettingsScreen'),
-  },
-];
-
-const pushed = (name, options) => ({
+const screen = (feature, name) => ({
   name,
-  options,
-  component: later.component(`${name}Screen`),
+  component: later.component(features => features[feature]()[`${name}Screen`]),
 });
 
+export const TABS = [
+  {name: 'Home', component: HomeScreen, icon: 'home'},
+  {...screen('topics', 'Topics'), icon: 'grid'},
+  {...screen('lists', 'Lists'), icon: 'albums'},
+  {...screen('stats', 'Stats'), icon: 'bar-chart'},
+  {...screen('settings', 'Settings'), icon: 'settings'},
+];
+
 export const PUSHED_SCREENS = [
-  pushed('TopicDetail'),
-  // iOS would take a swipe for Good as a swipe to go back.
-  pushed('Study', {
-    gestureEnabled: false,
-    animation: 'fade',
-    animationDuration: 150,
-  }),
-  pushed('WordDetail'),
-  pushed('ListEditor'),
-  pushed('ListForm'),
-  pushed('WordForm'),
-  pushed('Import'),
-  pushed('Catalog'),
+  screen('topics', 'TopicDetail'),
+  {
+    ...screen('study', 'Study'),
+    // iOS would take a swipe for Good as a swipe to go back.
+    options: {gestureEnabled: false, animation: 'fade', animationDuration: 150},
+  },
+  screen('wordDetail', 'WordDetail'),
+  screen('lists', 'ListEditor'),
+  screen('lists', 'ListForm'),
+  screen('lists', 'WordForm'),
+  screen('importing', 'Import'),
+  screen('catalog', 'Catalog'),
 ];

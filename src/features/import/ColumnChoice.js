@@ -2,13 +2,13 @@ import Choices from '../../components/Choices';
 import Panel from '../../components/Panel';
 
 const ColumnChoice = ({layout, onChange}) => {
-  const options = layout.columns.map(({index, label}) => ({
-    value: index,
-    label,
-  }));
   // Choosing the column that the other side has swaps the two.
   const choiceOf = (side, other) => ({
-    options,
+    options: layout.columns.map(({index, label}) => ({
+      value: index,
+      label,
+      testID: `${side}-${index}`,
+    })),
     value: layout[side],
     onChange: column =>
       onChange({

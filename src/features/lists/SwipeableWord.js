@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Button from '../../components/Button';
 import WordRow from '../../components/WordRow';
@@ -9,20 +9,23 @@ const SwipeableWord = ({word, onOpen, onDelete}) => {
   const [swiped, setSwiped] = useState(false);
   return (
     <Swipeable
+      testID="swipeable-word"
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setSwiped(true)}
       onSwipeableClose={() => setSwiped(false)}
       renderRightActions={() => (
-        <Button
-          kind="destructive"
-          small
-          label="Delete"
-          testID="swipe-delete"
-          aria-hidden={!swiped}
-          waiting={!swiped}
-          style={styles.delete}
-          onPress={() => onDelete(word)}
-        />
+        <View style={styles.tray}>
+          {swiped && (
+            <Button
+              kind="destructive"
+              small
+              label="Delete"
+              testID="swipe-delete"
+              style={styles.delete}
+              onPress={() => onDelete(word)}
+            />
+          )}
+        </View>
       )}>
       {/* A swipe with a mouse ends in a click on the row. */}
       <WordRow word={word} onOpen={swiped ? () => {} : onOpen} />
@@ -31,7 +34,8 @@ const SwipeableWord = ({word, onOpen, onDelete}) => {
 };
 
 const styles = StyleSheet.create({
-  delete: {marginLeft: 6, borderRadius: RADIUS.row},
+  tray: {width: 120, paddingLeft: 6},
+  delete: {flex: 1, paddingHorizontal: 0, borderRadius: RADIUS.row},
 });
 
 export default SwipeableWord;

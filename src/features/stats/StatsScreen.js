@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import Bubble from '../../components/Bubble';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -10,6 +11,7 @@ import {streakOf} from '../../domain/activity';
 import {countOf} from '../../domain/text';
 import {useLiveQuery} from '../../store/useLiveQuery';
 import ActivityPanel from './ActivityPanel';
+import {preloadCharts} from './lazyCharts';
 import StatusPanel from './StatusPanel';
 
 const hasStudied = ({byStatus, reviewsByDate}) =>
@@ -18,6 +20,9 @@ const hasStudied = ({byStatus, reviewsByDate}) =>
 const StatsScreen = ({navigation}) => {
   const stats = useLiveQuery(loadStats);
   const {data} = stats;
+  useEffect(() => {
+    preloadCharts();
+  }, []);
   return (
     <Screen title="Stats" tab>
       <Pending {...stats} />

@@ -2,5 +2,6 @@ import {deferred} from '../../components/deferred';
 
 const charts = deferred(() => import('./charts'));
 
-export const ActivityChart = charts.component('ActivityChart');
-export const StatusDonut = charts.component('StatusDonut');
+export const ActivityChart = charts.component(module => module.ActivityChart);
+export const StatusDonut = charts.component(module => module.StatusDonut);
+export const preloadCharts = charts.preload;

@@ -1,4 +1,4 @@
-import {useCallback, useMemo} from 'react';
+import {useCallback, useDeferredValue, useMemo} from 'react';
 import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 import Pending from '../../components/Pending';
 import Screen from '../../components/Screen';
@@ -24,6 +24,8 @@ const TopicDetailScreen = ({route}) => {
   );
   const plan = useLiveQuery(useCallback(now => loadPlan(scope, now), [scope]));
   const words = useLiveQuery(useCallback(() => loadWords(scope), [scope]));
+  // The card is drawn first, and the rows in a later frame.
+  const rows = useDeferredValue(words.data);
   const {width, height} = useWindowDimensions();
   const twoPanes = width >= TWO_PANES_FROM && width > height;
 
@@ -44,7 +46,7 @@ const TopicDetailScreen = ({route}) => {
         )}
         <View style={styles.pane}>
           <WordList
-            words={words.data}
+            words={rows}
             header={!twoPanes && liveCard}
             empty={<Pending {...words} />}
             renderRow={({word, onOpen, searching}) => (

@@ -1,5 +1,5 @@
 import Svg, {Line, Text} from 'react-native-svg';
-import {VictoryBar} from 'victory-native';
+import {VictoryBar} from 'victory-native/lib/components/victory-bar';
 import {FONTS, useColors} from '../../../theme';
 
 const AXIS = 24;

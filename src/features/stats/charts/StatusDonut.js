@@ -1,5 +1,5 @@
 import Svg from 'react-native-svg';
-import {VictoryPie} from 'victory-native';
+import {VictoryPie} from 'victory-native/lib/components/victory-pie';
 import {useColors} from '../../../theme';
 
 /** `slices` are {count, color}. */
