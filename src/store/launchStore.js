@@ -2,26 +2,23 @@ import {create} from 'zustand';
 import {NewerDatabaseError, openDatabase} from '../db/connection';
 import {syncContent} from '../db/content';
 import {loadHome} from '../db/overview';
-import {keepStorage} from '../services/persistence';
+import {isHeldByAnotherTab, keepStorage} from '../services/storageAccess';
 import {useSettingsStore} from './settingsStore';
 
-const problemOf = error => {
+const asProblem = async error => {
   if (error instanceof NewerDatabaseError) {
-    return 'newer';
+    return {problem: 'newer'};
   }
-  // How browsers refuse a file that another tab holds.
-  return /NoModificationAllowedError|InvalidStateError/.test(error.message)
-    ? 'otherTab'
-    : 'unopened';
+  return {problem: (await isHeldByAnotherTab(error)) ? 'otherTab' : 'unopened'};
 };
 
 const open = async () => {
   await openDatabase();
   await useSettingsStore.getState().load();
-  return {home: await loadHome(Date.now())};
+  const home = await loadHome(Date.now());
+  keepStorage();
+  return {home};
 };
-
-const asProblem = error => ({problem: problemOf(error)});
 
 export const useLaunchStore = create(set => ({
   ready: false,
@@ -29,15 +26,9 @@ export const useLaunchStore = create(set => ({
   home: null,
   problem: null,
 
-  launch: async loadingFonts => {
-    const [outcome] = await Promise.all([
-      open().catch(asProblem),
-      loadingFonts,
-    ]);
-    set({...outcome, ready: true});
-  },
+  launch: async () => set({...(await open().catch(asProblem)), ready: true}),
 
-  /** What can wait until Home shows. Later reads queue behind the content. */
-  finish: () =>
-    syncContent(Date.now()).then(keepStorage, error => set(asProblem(error))),
+  /** The built-in words can wait until Home shows. Later reads queue behind them. */
+  updateContent: () =>
+    syncContent(Date.now()).catch(() => set({problem: 'unopened'})),
 }));

@@ -1,0 +1,5 @@
+// A phone runs one copy of the app, and keeps its files until it is uninstalled.
+
+export const keepStorage = () => {};
+
+export const isHeldByAnotherTab = async () => false;
