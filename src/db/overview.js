@@ -20,8 +20,6 @@ const SELECT_COUNTS = `
 const selectCounts = (db, now) =>
   db.json(SELECT_COUNTS, now, startOfDay(now, 1), startOfDay(now, 2));
 
-export const loadCounts = now => read(db => selectCounts(db, now));
-
 const SELECT_HOME = `
   SELECT json_object(
     'favourites', (

@@ -18,10 +18,12 @@ export const describeDue = (dueAt, now) => {
   if (minutes <= 0) {
     return 'now';
   }
+  if (minutes < 60 && dueAt !== startOfDay(dueAt)) {
+    return `in ${minutes} min`;
+  }
+  // After a journey, midnight where a word was rated can be later today.
   if (days === 0) {
-    return minutes < 60
-      ? `in ${minutes} min`
-      : `in ${countOf(Math.round(minutes / 60), 'hour')}`;
+    return `in ${countOf(Math.round(minutes / 60), 'hour')}`;
   }
   if (days === 1) {
     return 'tomorrow';

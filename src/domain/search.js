@@ -1,15 +1,24 @@
-import {searchKey} from './text';
+import {perfectsOf, spokenForm} from './conjugation';
+import {foldForSearch, searchKey} from './text';
 import {formsOf} from './words';
 
-// Each form and sense stands between bars, so that a whole one can be told from a part.
-const keysOf = word => {
+// "sono andato/a" is typed as "sono andato" or "sono andata".
+const typedPerfects = verb =>
+  perfectsOf(verb)
+    .flatMap(({rows}) => rows)
+    .flatMap(({form}) => [spokenForm(form), form.replace(/.\//, '')]);
+
+// Each form and sense has a line of its own, so that a whole one can be told from a part.
+const linesOf = word => {
   const senses = word.translation.split(/[,;] /);
-  const bareVerbs = senses
-    .filter(sense => sense.startsWith('to '))
-    .map(sense => sense.slice(3));
-  return searchKey(
-    `| ${[...formsOf(word), ...senses, ...bareVerbs].join(' | ')} | ${word.translation}`,
-  );
+  const lines = [
+    ...formsOf(word),
+    ...(word.present ? typedPerfects(word) : []),
+    ...senses,
+    ...senses.map(sense => sense.replace(/^to /, '')),
+    word.translation,
+  ];
+  return foldForSearch(`\n ${lines.join(' \n ')} \n`);
 };
 
 /**
@@ -23,12 +32,12 @@ export const createSearch = words => {
     if (!key) {
       return words;
     }
-    index ??= words.map(keysOf);
-    const patterns = [`| ${key} |`, ` ${key} `, ` ${key}`, key];
+    index ??= words.map(linesOf);
+    const patterns = [`\n ${key} \n`, ` ${key} `, ` ${key}`, key];
     const ranks = patterns.map(() => []);
-    index.forEach((keys, position) => {
-      if (keys.includes(key)) {
-        const rank = patterns.findIndex(pattern => keys.includes(pattern));
+    index.forEach((lines, position) => {
+      if (lines.includes(key)) {
+        const rank = patterns.findIndex(pattern => lines.includes(pattern));
         ranks[rank].push(words[position]);
       }
     });

@@ -8,14 +8,18 @@ export const cleanText = text =>
     .replace(/[\s\u0000-\u001f\u007f-\u009f\u200b]+/g, ' ')
     .trim();
 
-/** Two terms are the same word when their keys match. Accents count. */
-export const termKey = term => cleanText(term).toLowerCase().replace(/’/g, "'");
+const foldCase = text => text.toLowerCase().replace(/’/g, "'");
 
-/** The key of a search, in which accents do not count. */
-export const searchKey = text =>
-  termKey(text)
+/** Two terms are the same word when their keys match. Accents count. */
+export const termKey = term => foldCase(cleanText(term));
+
+/** Text as a search compares it, with neither case nor accents. */
+export const foldForSearch = text =>
+  foldCase(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '');
+
+export const searchKey = text => foldForSearch(cleanText(text));
 
 /** 12345 as "12,345". */
 export const formatCount = count =>

@@ -3,7 +3,7 @@ import AppText from '../../components/AppText';
 import Bubble from '../../components/Bubble';
 import Panel from '../../components/Panel';
 import Row from '../../components/Row';
-import {topicById} from '../../content';
+import {suggestedTopics} from '../../content';
 import {loadPlan} from '../../db/plans';
 import {topicScope} from '../../domain/scopes';
 import {countOf} from '../../domain/text';
@@ -12,16 +12,11 @@ import {useStartStudy} from '../../store/useStartStudy';
 import {topicFill} from '../../theme';
 import Section from './Section';
 
-const STARTERS = ['greetings', 'verbs', 'food'];
-
 const QuickTopics = ({recentIds, allowance}) => {
   const level = useSettingsStore(state => state.levelFilter);
   const startStudy = useStartStudy();
   const {fontScale} = useWindowDimensions();
-  const topics = [...new Set([...recentIds, ...STARTERS])]
-    .map(topicById)
-    .filter(Boolean)
-    .slice(0, STARTERS.length);
+
   return (
     <Section
       title={level ? `Start a topic · ${level}` : 'Start a topic'}
@@ -33,7 +28,7 @@ const QuickTopics = ({recentIds, allowance}) => {
         </AppText>
       }>
       <Row wrap gap={10} style={styles.tiles}>
-        {topics.map(topic => (
+        {suggestedTopics(recentIds).map(topic => (
           <Panel
             key={topic.id}
             testID={`quick-${topic.id}`}

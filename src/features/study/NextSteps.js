@@ -6,8 +6,8 @@ import {useSessionStore} from '../../store/sessionStore';
 import {useStartStudy} from '../../store/useStartStudy';
 
 /** The most useful way on, and a round of the words just missed. */
-const NextSteps = ({ending: {due, newCount, missed}, waiting, style}) => {
-  const {scope, practice} = useSessionStore(state => state.session);
+const NextSteps = ({ending: {due, newWords, missed}, waiting, style}) => {
+  const {scope, practice, words} = useSessionStore(state => state.session);
   const stopped = useSessionStore(state => state.stopped);
   const setStopped = useSessionStore(state => state.setStopped);
   const startStudy = useStartStudy();
@@ -18,15 +18,24 @@ const NextSteps = ({ending: {due, newCount, missed}, waiting, style}) => {
       label: `Review ${countOf(due, 'due word')}`,
       onPress: () => startStudy(loadPlan(DUE_SCOPE, Date.now())),
     },
-    newCount > 0 && {
-      label: `Learn ${countOf(newCount, 'new word')}`,
-      onPress: () => startStudy(loadPlan(scope, Date.now())),
+    newWords && {
+      label: `${newWords.scope.title}: learn ${countOf(newWords.count, 'new word')}`,
+      onPress: () => startStudy(loadPlan(newWords.scope, Date.now())),
     },
-    missed.length === 0 &&
-      scope.kind !== 'due' && {
-        label: practice ? 'Practise again' : 'Practise these words',
-        onPress: () => startStudy(loadPracticePlan(scope)),
-      },
+    missed.length === 0 && {
+      label: practice ? 'Practise again' : 'Practise these words',
+      onPress: () =>
+        startStudy(
+          loadPracticePlan(
+            practice
+              ? scope
+              : chosenScope(
+                  words.map(([id]) => id),
+                  scope.title,
+                ),
+          ),
+        ),
+    },
   ].find(Boolean);
 
   const handlePractiseMissed = () =>

@@ -7,6 +7,7 @@ import Button from '../../components/Button';
 import Panel from '../../components/Panel';
 import Row from '../../components/Row';
 import {useSessionStore} from '../../store/sessionStore';
+import {useSettingsStore} from '../../store/settingsStore';
 import {useLiveQuery} from '../../store/useLiveQuery';
 import {SIZE} from '../../theme';
 import {loadEnding} from './loadEnding';
@@ -19,8 +20,9 @@ const Summary = () => {
   const session = useSessionStore(state => state.session);
   const stopped = useSessionStore(state => state.stopped);
   const waiting = useSessionStore(state => !state.settled);
+  const level = useSettingsStore(state => state.levelFilter);
   const {data: ending} = useLiveQuery(
-    useCallback(now => loadEnding(session, now), [session]),
+    useCallback(now => loadEnding(session, level, now), [session, level]),
   );
   const finished = session.practice ? 'Practice done' : 'Session done';
   return (

@@ -14,13 +14,16 @@ import {ratingLook} from './ratingLook';
 const RATES_AT = 90;
 const FLICK_SECONDS = 0.08;
 
-const Stamp = ({look, drag, direction}) => {
+const Stamp = ({rating, practice, drag}) => {
+  const look = ratingLook(rating, practice);
+  const direction = rating === 'good' ? 1 : -1;
   const shown = useAnimatedStyle(() => ({
     opacity: Math.max(0, Math.min(1, (drag.value * direction) / RATES_AT)),
   }));
   return (
     <Animated.View
       aria-hidden
+      testID={`stamp-${rating}`}
       style={[
         StyleSheet.absoluteFill,
         styles.stamp,
@@ -74,20 +77,15 @@ const Swipe = ({enabled, practice, onRate, children}) => {
     <GestureDetector gesture={pan} touchAction="pan-y">
       <Animated.View style={[styles.card, following]}>
         {children}
-        {dragging && (
-          <Stamp
-            look={ratingLook('good', practice)}
-            drag={drag}
-            direction={1}
-          />
-        )}
-        {dragging && (
-          <Stamp
-            look={ratingLook('again', practice)}
-            drag={drag}
-            direction={-1}
-          />
-        )}
+        {dragging &&
+          ['good', 'again'].map(rating => (
+            <Stamp
+              key={rating}
+              rating={rating}
+              practice={practice}
+              drag={drag}
+            />
+          ))}
       </Animated.View>
     </GestureDetector>
   );

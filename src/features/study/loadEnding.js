@@ -1,8 +1,9 @@
-import {loadCounts} from '../../db/overview';
+import {suggestedTopics} from '../../content';
+import {loadHome} from '../../db/overview';
 import {loadPlan} from '../../db/plans';
 import {loadWords} from '../../db/words';
 import {describeDue} from '../../domain/days';
-import {chosenScope} from '../../domain/scopes';
+import {chosenScope, topicScope} from '../../domain/scopes';
 import {summaryOf} from '../../domain/session';
 import {countOf} from '../../domain/text';
 
@@ -18,19 +19,31 @@ const outlookOf = (session, {due, nextDueAt}, now) => {
     : `Next review ${describeDue(nextDueAt, now)}.`;
 };
 
+/** The first of `scopes` with new words to learn today, as {scope, count}. */
+const findNewWords = async (scopes, now) => {
+  for (const scope of scopes) {
+    const {newCount} = await loadPlan(scope, now);
+    if (newCount > 0) {
+      return {scope, count: newCount};
+    }
+  }
+  return null;
+};
+
 /** What the summary shows beyond its counts, and what there is to do next. */
-export const loadEnding = async (session, now) => {
-  const {scope, practice} = session;
+export const loadEnding = async (session, level, now) => {
   const {missed, mastered} = summaryOf(session);
-  const counts = await loadCounts(now);
-  const plan =
-    !practice && scope.kind !== 'due' && (await loadPlan(scope, now));
+  const {counts, allowance, recentTopicIds, staleAt} = await loadHome(now);
+  const scopes = [
+    ...(['topic', 'list'].includes(session.scope.kind) ? [session.scope] : []),
+    ...suggestedTopics(recentTopicIds).map(topic => topicScope(topic, level)),
+  ];
   return {
     missed: await loadWords(chosenScope(missed)),
     mastered: await loadWords(chosenScope(mastered)),
     outlook: outlookOf(session, counts, now),
     due: counts.due,
-    newCount: plan ? plan.newCount : 0,
-    staleAt: counts.nextDueAt,
+    newWords: allowance > 0 && (await findNewWords(scopes, now)),
+    staleAt,
   };
 };
