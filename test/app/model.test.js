@@ -1,0 +1,204 @@
+// Random study against a simple model: a mutable queue, and whole copies of the state for undo.
+import fc from 'fast-check';
+import {openDatabase} from '../../src/db/connection';
+import {createList} from '../../src/db/lists';
+import {loadHome, loadStats} from '../../src/db/overview';
+import {loadPlan} from '../../src/db/plans';
+import {resumeSession} from '../../src/db/sessions';
+import {saveSetting} from '../../src/db/settings';
+import {loadCard, loadWords} from '../../src/db/words';
+import {NEW_PROGRESS, RATINGS, progressAfter} from '../../src/domain/scheduler';
+import {listScope} from '../../src/domain/scopes';
+import {positionOf, queueOf} from '../../src/domain/session';
+import {useSessionStore} from '../../src/store/sessionStore';
+import {NOW} from '../support/app';
+import {holds} from '../support/seeded';
+import {disk} from '../support/sqlite';
+
+const LIMIT = 5;
+const HOUR = 3600000;
+
+const today = () => new Date().toLocaleDateString('sv');
+const copy = value => JSON.parse(JSON.stringify(value));
+const store = () => useSessionStore.getState();
+
+const createModel = ids => {
+  const model = {
+    state: {
+      progress: Object.fromEntries(ids.map(id => [id, NEW_PROGRESS])),
+      logs: [],
+      session: null,
+    },
+    history: [],
+    allowance: () =>
+      Math.max(
+        0,
+        LIMIT -
+          model.state.logs.filter(log => log.date === today() && log.wasNew)
+            .length,
+      ),
+    isNew: id => model.state.progress[id].status === 'new',
+    due: () =>
+      ids
+        .filter(
+          id =>
+            !model.isNew(id) && model.state.progress[id].dueAt <= Date.now(),
+        )
+        .sort(
+          (a, b) =>
+            model.state.progress[a].dueAt - model.state.progress[b].dueAt,
+        ),
+    start: () => {
+      const queue = [
+        ...model.due(),
+        ...ids.filter(model.isNew).slice(0, model.allowance()),
+      ];
+      model.state.session =
+        queue.length > 0 ? {queue, passed: 0, date: null} : null;
+      model.history = [];
+    },
+    answer: action => {
+      model.history.push(copy(model.state));
+      const {progress, logs, session} = model.state;
+      const id = session.queue.shift();
+      if (RATINGS.includes(action)) {
+        logs.push({id, rating: action, date: today(), wasNew: model.isNew(id)});
+      }
+      progress[id] = progressAfter(progress[id], action, Date.now());
+      session.date = today();
+      if (action === 'again') {
+        session.queue.splice(3, 0, id);
+      } else {
+        session.passed += 1;
+      }
+    },
+    undo: () => {
+      model.state = model.history.pop() ?? model.state;
+    },
+    resume: () => {
+      const {session} = model.state;
+      const over = session.queue.filter(model.isNew).slice(model.allowance());
+      if (over.length > 0) {
+        session.queue = session.queue.filter(id => !over.includes(id));
+        model.history = [];
+      }
+    },
+  };
+  return model;
+};
+
+const expectAgreement = async ({
+  state: {progress, logs, session},
+  due,
+  allowance,
+}) => {
+  for (const id of Object.keys(progress)) {
+    expect((await loadCard(id)).progress).toEqual(progress[id]);
+  }
+  expect(
+    disk.all(
+      'SELECT word_id AS id, rating, local_date AS date FROM review_log ORDER BY rowid',
+    ),
+  ).toEqual(logs.map(({id, rating, date}) => ({id, rating, date})));
+  const withStatus = status =>
+    Object.values(progress).filter(word => word.status === status).length;
+  expect(await loadHome(Date.now())).toMatchObject({
+    allowance: allowance(),
+    counts: {
+      due: due().length,
+      learning: withStatus('learning'),
+      mastered: withStatus('mastered'),
+    },
+  });
+  const {reviewsByDate} = await loadStats(Date.now());
+  expect(
+    Object.entries(reviewsByDate).flatMap(([date, count]) =>
+      Array(count).fill(date),
+    ),
+  ).toEqual(logs.map(log => log.date).sort());
+  if (session) {
+    const {queue, passed} = session;
+    expect(queueOf(store().session)).toEqual(queue);
+    expect(positionOf(store().session)).toEqual({
+      passed,
+      total: passed + queue.length,
+    });
+    expect(store().card?.id).toBe(queue[0]);
+  }
+};
+
+const anyEvent = fc.oneof(
+  {
+    weight: 8,
+    arbitrary: fc.constantFrom(...RATINGS, 'markMastered', 'markLearning'),
+  },
+  {weight: 3, arbitrary: fc.constant('undo')},
+  {weight: 2, arbitrary: fc.constant('relaunch')},
+  {
+    weight: 2,
+    arbitrary: fc.constantFrom(
+      HOUR / 5,
+      13 * HOUR,
+      24 * HOUR,
+      500 * HOUR,
+      -24 * HOUR,
+    ),
+  },
+);
+
+const run = async events => {
+  disk.erase();
+  jest.setSystemTime(NOW);
+  await openDatabase();
+  await saveSetting('dailyNewLimit', LIMIT);
+  const words = [...'abcdefghijkl'].map(term => ({term, translation: term}));
+  const scope = listScope({
+    id: await createList(
+      {name: 'All', level: null, origin: 'user', words},
+      NOW,
+    ),
+  });
+  const model = createModel((await loadWords(scope)).map(word => word.id));
+  const start = async () => {
+    model.start();
+    store().begin(await loadPlan(scope, Date.now()));
+    expect(Boolean(store().session.practice)).toBe(!model.state.session);
+  };
+
+  await start();
+  for (const event of events) {
+    const {session} = model.state;
+    if (typeof event === 'number') {
+      jest.setSystemTime(Date.now() + event);
+    } else if (event === 'undo') {
+      model.undo();
+      await store().undo();
+    } else if (event === 'relaunch' && session?.date) {
+      useSessionStore.setState(useSessionStore.getInitialState(), true);
+      await openDatabase();
+      const {unfinished} = await loadHome(Date.now());
+      model.resume();
+      expect(Boolean(unfinished)).toBe(
+        session.date === today() && session.queue.length > 0,
+      );
+      await (unfinished
+        ? resumeSession(unfinished.id, Date.now()).then(store().begin)
+        : start());
+    } else if (event === 'relaunch' || !session?.queue.length) {
+      await start();
+    } else {
+      model.answer(event);
+      await store().answer(event);
+    }
+    await expectAgreement(model);
+  }
+};
+
+test('the database, the queue and the counts agree with the model', () =>
+  holds(
+    fc.asyncProperty(
+      fc.array(anyEvent, {minLength: 20, maxLength: 70, size: 'max'}),
+      run,
+    ),
+    40,
+  ));

@@ -1,0 +1,40 @@
+import {recentDays, streakOf} from '../../src/domain/activity';
+import {describeDue} from '../../src/domain/days';
+import {travelTo} from '../support/timeZone';
+
+const NOW = new Date('2027-03-29T22:00:00+01:00').getTime();
+const inMarch = days =>
+  Object.fromEntries(days.map(day => [`2027-03-${day}`, 1]));
+
+beforeEach(() => travelTo('Europe/London'));
+
+test.each([
+  ['ending today, over a clock change', [27, 28, 29], 3],
+  ['ending yesterday', [26, 27, 28], 3],
+  ['that ended two days ago', [26, 27], 0],
+  ['after a gap', [25, 26, 28, 29], 2],
+  ['made in Sydney, where it is tomorrow', [28, 29, 30], 3],
+])('a streak %s', (_, days, expected) => {
+  expect(streakOf(inMarch(days), NOW)).toBe(expected);
+});
+
+test('recent days end today and include days off', () => {
+  expect(recentDays(inMarch([20, 27, 29]), 3, NOW)).toEqual([
+    {date: '2027-03-27', reviews: 1},
+    {date: '2027-03-28', reviews: 0},
+    {date: '2027-03-29', reviews: 1},
+  ]);
+});
+
+test.each([
+  ['2027-03-29T22:00', '2027-03-29T21:00', 'now'],
+  ['2027-03-29T22:00', '2027-03-29T22:10', 'in 10 min'],
+  ['2027-03-29T23:55', '2027-03-30T00:05', 'in 10 min'],
+  ['2027-03-29T22:00', '2027-03-30T00:00', 'tomorrow'],
+  ['2027-03-29T23:55', '2027-03-30T00:00', 'tomorrow'],
+  ['2027-03-27T12:00', '2027-03-29T00:00', 'in 2 days'],
+  ['2027-10-30T12:00', '2027-11-01T00:00', 'in 2 days'],
+  ['2027-03-29T22:00', '2027-06-01T00:00', 'on 1 Jun 2027'],
+])('at %s, %s is "%s"', (now, dueAt, expected) => {
+  expect(describeDue(+new Date(dueAt), +new Date(now))).toBe(expected);
+});

@@ -1,0 +1,33 @@
+// Fakes the device, and only the device.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('expo-sqlite', () => require('./sqlite'));
+jest.mock('expo-crypto', () => ({
+  randomUUID: require('node:crypto').randomUUID,
+}));
+jest.mock('expo-haptics');
+jest.mock('expo-document-picker');
+jest.mock('expo-speech');
+jest.mock('expo-network');
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/src/mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = height => () => ({x: 0, y: 0, width: 390, height});
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(70),
+  };
+});
+
+const {disk} = require('./sqlite');
+
+afterEach(() => disk.erase());

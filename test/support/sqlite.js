@@ -1,0 +1,91 @@
+// Real SQLite behind the part of expo-sqlite's async API that the app uses.
+const fs = require('node:fs');
+const os = require('node:os');
+const path = require('node:path');
+const Database = require('better-sqlite3');
+
+const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'flashcards-'));
+
+/** The device's storage. `beforeSql` may delay a statement, or throw to make it fail. */
+const disk = {
+  file: path.join(folder, 'flashcards.db'),
+  db: null,
+  beforeSql: null,
+
+  close: () => disk.db?.close(),
+
+  erase: () => {
+    disk.close();
+    disk.beforeSql = null;
+    fs.rmSync(folder, {recursive: true, force: true});
+  },
+
+  /** Puts a file where the app keeps its database. */
+  restore: bytes => {
+    fs.mkdirSync(folder, {recursive: true});
+    fs.writeFileSync(disk.file, bytes);
+  },
+
+  all: (sql, ...params) => disk.db.prepare(sql).all(...params),
+  value: (sql, ...params) =>
+    disk.db
+      .prepare(sql)
+      .pluck()
+      .get(...params),
+  count: table => disk.value(`SELECT count(*) FROM ${table}`),
+};
+
+// The driver's errors come from outside Jest's sandbox, so they are made again inside it.
+const guarded = async (sql, job) => {
+  await disk.beforeSql?.(sql);
+  try {
+    return job();
+  } catch (error) {
+    throw new Error(error.message);
+  }
+};
+
+// better-sqlite3 binds no booleans, takes ?1 only by name, and binds whole numbers as floats.
+const bindable = value => {
+  const number = typeof value === 'boolean' ? Number(value) : value;
+  return Number.isInteger(number) ? BigInt(number) : number;
+};
+
+const numbered = sql => {
+  let highest = 0;
+  return sql.replace(/\?(\d*)/g, (_, digits) => {
+    const place = digits ? Number(digits) : highest + 1;
+    highest = Math.max(highest, place);
+    return `?${place}`;
+  });
+};
+
+const prepare = (db, sql) => {
+  const statement = db.prepare(numbered(sql));
+  const byPlace = params =>
+    Object.fromEntries(
+      params.map((value, index) => [index + 1, bindable(value)]),
+    );
+  return {
+    executeAsync: params => guarded(sql, () => statement.run(byPlace(params))),
+    executeForRawResultAsync: async params => ({
+      getAllAsync: () =>
+        guarded(sql, () => statement.raw().all(byPlace(params))),
+    }),
+    finalizeAsync: async () => {},
+  };
+};
+
+const openDatabaseAsync = async () => {
+  disk.close();
+  fs.mkdirSync(folder, {recursive: true});
+  const db = new Database(disk.file);
+  db.pragma('foreign_keys = OFF');
+  disk.db = db;
+  return {
+    execAsync: sql => guarded(sql, () => db.exec(sql)),
+    prepareAsync: sql => guarded('', () => prepare(db, sql)),
+  };
+};
+
+module.exports = {disk, openDatabaseAsync};
