@@ -1,0 +1,109 @@
+// Reaches the app's database in the browser's private file system, from outside the app.
+// expo-sqlite keeps a pool of files there. Each starts with a header that names what it holds.
+const fs = require('node:fs');
+const os = require('node:os');
+const path = require('node:path');
+const Database = require('better-sqlite3');
+
+const HEADER_BYTES = 4096;
+
+/** Leaves the app for a plain file of the same origin, and waits until its worker has let go. */
+const openPool = async (page, origin) => {
+  await page.goto(`${origin}/metadata.json`);
+  return page.evaluateHandle(async () => {
+    const root = await navigator.storage.getDirectory();
+    const folder = await root.getDirectoryHandle('expo-sqlite');
+    const pool = {};
+    for await (const handle of folder.values()) {
+      for (let tries = 0; tries < 100; tries++) {
+        const stream = await handle.createWritable().catch(() => null);
+        if (stream) {
+          await stream.abort();
+          break;
+        }
+        await new Promise(resolve => setTimeout(resolve, 50));
+      }
+      const header = await (await handle.getFile()).slice(0, 512).text();
+      pool[header.split('\0')[0].slice(1)] = handle;
+    }
+    return pool;
+  });
+};
+
+/** Closes the app and copies its database, with any write-ahead log, to a temporary folder. */
+const copyDatabaseOut = async (page, origin) => {
+  const pool = await openPool(page, origin);
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'flashcards-'));
+  for (const name of ['flashcards.db', 'flashcards.db-wal']) {
+    const base64 = await pool.evaluate(
+      async (files, [key, skip]) => {
+        const file = await files[key]?.getFile();
+        const reader = new FileReader();
+        reader.readAsDataURL(file?.slice(skip) ?? new Blob());
+        await new Promise(resolve => (reader.onload = resolve));
+        return reader.result.split(',')[1] ?? '';
+      },
+      [name, HEADER_BYTES],
+    );
+    fs.writeFileSync(path.join(folder, name), base64, 'base64');
+  }
+  return path.join(folder, 'flashcards.db');
+};
+
+/** Closes the app, which must have run once, and puts `file` in place of its database. */
+const copyDatabaseIn = async (page, origin, file) => {
+  const pool = await openPool(page, origin);
+  const input = await page.evaluateHandle(() =>
+    Object.assign(document.createElement('input'), {type: 'file'}),
+  );
+  await input.setInputFiles(file);
+  await pool.evaluate(
+    async (files, [chooser, skip]) => {
+      const contents = {
+        'flashcards.db': chooser.files[0],
+        'flashcards.db-wal': '',
+      };
+      for (const [name, data] of Object.entries(contents)) {
+        const header = await (
+          await files[name].getFile()
+        )
+          .slice(0, skip)
+          .arrayBuffer();
+        const stream = await files[name].createWritable();
+        await stream.write(header);
+        await stream.write(data);
+        await stream.close();
+      }
+    },
+    [input, HEADER_BYTES],
+  );
+};
+
+const withFile = (file, job) => {
+  const db = new Database(file);
+  try {
+    return job(db);
+  } finally {
+    db.close();
+  }
+};
+
+const discard = file => fs.rmSync(path.dirname(file), {recursive: true});
+
+/** Closes the app and runs `job` on a copy of its database. */
+const inspectDatabase = async (page, origin, job) => {
+  const file = await copyDatabaseOut(page, origin);
+  const result = withFile(file, job);
+  discard(file);
+  return result;
+};
+
+/** Closes the app and changes its database with `job`. */
+const changeDatabase = async (page, origin, job) => {
+  const file = await copyDatabaseOut(page, origin);
+  withFile(file, job);
+  await copyDatabaseIn(page, origin, file);
+  discard(file);
+};
+
+module.exports = {changeDatabase, inspectDatabase};

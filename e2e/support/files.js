@@ -1,0 +1,20 @@
+/** A CSV of made-up words, as Playwright's file chooser takes it. */
+const wordsCsv = (name, count) => ({
+  name: `${name}.csv`,
+  mimeType: 'text/csv',
+  buffer: Buffer.from(
+    Array.from(
+      {length: count},
+      (_, row) => `città ${row},"town ${row}, city"\n`,
+    ).join(''),
+  ),
+});
+
+/** Taps the picker's button and returns the chooser that it opens. */
+const openChooser = async page => {
+  const opening = page.waitForEvent('filechooser');
+  await page.getByTestId('pick-file').click();
+  return opening;
+};
+
+module.exports = {openChooser, wordsCsv};
