@@ -37,7 +37,11 @@ module.exports = {
   env: {es2022: true},
   globals: {TextDecoder: 'readonly', TextEncoder: 'readonly'},
   ignorePatterns: ['dist/', 'coverage/', 'test-results/'],
-  settings: {'import/ignore': ['node_modules', '\\.(json|png|ttf)$']},
+  settings: {
+    // Some libraries ship only their TypeScript source.
+    'import/resolver': {node: {extensions: ['.js', '.json', '.ts', '.tsx']}},
+    'import/ignore': ['node_modules', '\\.(json|png|ttf)$'],
+  },
   rules: {
     'import/default': 'error',
     'import/named': 'error',
@@ -46,11 +50,7 @@ module.exports = {
       'error',
       {zones: [...upwardImports, ...importsBetweenFeatures]},
     ],
-    // expo-status-bar ships only TypeScript source, which the resolver does not look for.
-    'import/no-unresolved': [
-      'error',
-      {commonjs: true, ignore: ['^expo-status-bar$']},
-    ],
+    'import/no-unresolved': ['error', {commonjs: true}],
   },
   overrides: [
     {
