@@ -1,11 +1,11 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {Pressable, ScrollView, StyleSheet} from 'react-native';
 import {speakableText} from '../domain/prompts';
 import AppText from './AppText';
 import Bubble from './Bubble';
 import CardTools from './CardTools';
 import Headword from './Headword';
 
-const CardFront = ({word, prompt, practice, termTestID}) => (
+const CardFront = ({word, prompt, practice, termTestID, onPress}) => (
   <>
     <CardTools word={word} spoken={speakableText(prompt, false)}>
       {practice && <Bubble label="Practice" fill="cyan" />}
@@ -14,13 +14,20 @@ const CardFront = ({word, prompt, practice, termTestID}) => (
         {word.level}
       </AppText>
     </CardTools>
-    <ScrollView tabIndex={0} contentContainerStyle={styles.middle}>
-      <Headword {...prompt.question} testID={termTestID} />
-      {prompt.hint && (
-        <AppText tone="muted" center>
-          ({prompt.hint})
-        </AppText>
-      )}
+    <ScrollView tabIndex={0} contentContainerStyle={styles.scroll}>
+      {/* A phone scrolls only when the pressable that takes the touch is inside. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={styles.middle}
+        onPress={onPress}>
+        <Headword {...prompt.question} testID={termTestID} />
+        {prompt.hint && (
+          <AppText tone="muted" center>
+            ({prompt.hint})
+          </AppText>
+        )}
+      </Pressable>
     </ScrollView>
     <AppText
       variant="caption"
@@ -34,7 +41,14 @@ const CardFront = ({word, prompt, practice, termTestID}) => (
 );
 
 const styles = StyleSheet.create({
-  middle: {flexGrow: 1, justifyContent: 'center', gap: 4, padding: 8},
+  scroll: {flexGrow: 1},
+  middle: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 4,
+    padding: 8,
+    outlineWidth: 0,
+  },
   foot: {paddingTop: 4, paddingBottom: 6},
 });
 

@@ -1,4 +1,4 @@
-import {Pressable, StyleSheet} from 'react-native';
+import {Platform, Pressable, StyleSheet} from 'react-native';
 import {RADIUS, SIZE, themed} from '../theme';
 
 /**
@@ -9,6 +9,8 @@ const CardSurface = ({style, ...props}) => (
   <Pressable
     accessible={false}
     tabIndex={-1}
+    // On a phone, a pressable would take the touches that scroll the card's text.
+    disabled={!props.onPress && Platform.OS !== 'web'}
     style={[useStyles().card, style]}
     {...props}
   />

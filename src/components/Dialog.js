@@ -14,7 +14,10 @@ const Dialog = ({title, cancelLabel = 'Cancel', onCancel, children}) => {
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onCancel}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.centre}>
         <Panel title={title} style={styles.dialog}>
           {children}
           <Button

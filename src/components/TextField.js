@@ -1,6 +1,7 @@
 import {StyleSheet, TextInput, View} from 'react-native';
 import {FONTS, themed, useColors} from '../theme';
 import AppText from './AppText';
+import Message from './Message';
 
 const TextField = ({label, hideLabel, error, ...props}) => {
   const styles = useStyles();
@@ -15,11 +16,7 @@ const TextField = ({label, hideLabel, error, ...props}) => {
         style={[styles.input, error && styles.invalid]}
         {...props}
       />
-      {error && (
-        <AppText role="alert" variant="caption" tone="danger" bold>
-          {error}
-        </AppText>
-      )}
+      {error && <Message text={error} />}
     </View>
   );
 };

@@ -1,10 +1,11 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {announce} from '../services/screenReader';
+
 import {useToastStore} from '../store/toastStore';
 import {RADIUS, SIZE, themed} from '../theme';
 import AppText from './AppText';
+import useAnnouncement from './useAnnouncement';
 
 const SHOWN_MS = 4000;
 const ABOVE_BUTTONS = 88;
@@ -15,14 +16,11 @@ const Toast = () => {
   const toast = useToastStore(state => state.toast);
   const hide = useToastStore(state => state.hide);
 
+  useAnnouncement(toast?.message);
   useEffect(() => {
     if (toast) {
-      announce(toast.message);
       const timer = setTimeout(hide, SHOWN_MS);
-      return () => {
-        clearTimeout(timer);
-        announce('');
-      };
+      return () => clearTimeout(timer);
     }
   }, [toast, hide]);
 

@@ -14,3 +14,6 @@ export const objectOf = (table, fields, flags = []) => {
   });
   return `json_object(${pairs.join(', ')})`;
 };
+
+/** A moment as created_at and updated_at hold it. */
+export const iso = now => new Date(now).toISOString();

@@ -1,4 +1,5 @@
 import {CONTENT_VERSION, loadTopics} from '../content';
+import {iso} from './columns';
 import {write} from './connection';
 
 const UPSERT_TOPIC = `
@@ -30,10 +31,10 @@ export const syncContent = now =>
     }
     const topics = await loadTopics();
     await db.run(DELETE_UNTOUCHED_WORDS);
-    const createdAt = new Date(now).toISOString();
+
     for (const {id, name, icon, sortOrder, words} of topics) {
       await db.run(UPSERT_TOPIC, id, name, icon, sortOrder);
-      await db.run(UPSERT_WORDS, id, createdAt, JSON.stringify(words));
+      await db.run(UPSERT_WORDS, id, iso(now), JSON.stringify(words));
     }
     await db.run('UPDATE settings SET content_version = ?', CONTENT_VERSION);
   });

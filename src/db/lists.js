@@ -1,12 +1,11 @@
 // The learner's own lists and words. Text arrives here already validated.
 import {randomUUID} from 'expo-crypto';
 import {termKey} from '../domain/text';
+import {iso} from './columns';
 import {read, write} from './connection';
 
 const LIST = `json_object('id', id, 'name', name, 'level', level, 'catalogId', catalog_id,
   'count', (SELECT count(*) FROM word WHERE list_id = word_list.id))`;
-
-const iso = now => new Date(now).toISOString();
 
 export const loadLists = () =>
   read(db =>

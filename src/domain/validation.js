@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {LEVELS} from './planning';
 import {cleanText, termKey} from './text';
 
 export const DUPLICATE_TERM = 'Already in this list';
@@ -25,5 +26,5 @@ export const wordSchema = takenKeys =>
 
 export const listSchema = z.object({
   name: text('Name', 60),
-  level: z.enum(['A1', 'A2', 'B1']).nullable(),
+  level: z.enum(LEVELS).nullable(),
 });

@@ -1,4 +1,5 @@
 import * as Speech from 'expo-speech';
+import {Platform} from 'react-native';
 
 const isItalian = ({language}) => /^it(-|_|$)/i.test(language);
 
@@ -10,7 +11,9 @@ const needsNetwork = voice =>
 export const findItalianVoice = async () => {
   const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
   const italian = voices.filter(isItalian);
-  const voice = italian.find(each => !needsNetwork(each)) ?? italian[0];
+  const local = italian.filter(each => !needsNetwork(each));
+  const voice =
+    local.find(each => each.quality === 'Enhanced') ?? local[0] ?? italian[0];
   return voice?.identifier ?? null;
 };
 
@@ -28,8 +31,13 @@ export const speak = async (text, {voice, rate}) => {
   await stopping;
   try {
     if (mine === turn) {
-      // Without the identifier, Android falls back to the device's own language.
-      Speech.speak(text, {language: 'it-IT', voice, rate});
+      // Without the identifier Android falls back to the device's language, while iOS
+      // uses the Italian voice that the learner has chosen.
+      Speech.speak(text, {
+        language: 'it-IT',
+        rate,
+        ...(Platform.OS !== 'ios' && {voice}),
+      });
     }
   } catch {
     // The card works as well without sound.

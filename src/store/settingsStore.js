@@ -9,10 +9,9 @@ export const useSettingsStore = create((set, get) => ({
   load: async () => set(await loadSettings()),
 
   change: async (field, value) => {
-    const previous = get()[field];
     set({[field]: value});
     if (!(await saved(saveSetting(field, value)))) {
-      set({[field]: previous});
+      await get().load();
     }
   },
 }));

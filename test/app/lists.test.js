@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {translationSuggester} from '../../src/services/translation';
 import {
@@ -36,7 +37,10 @@ test.each([
       ["caffè d'orzo", 'barley coffee'],
       [term, translation],
     ]);
-    expect(screen.getByRole('alert', {name: message})).toBeVisible();
+    expect(screen.getByText(message)).toBeVisible();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      message,
+    );
     expect(ownTerms()).toEqual(["caffè d'orzo"]);
   },
 );

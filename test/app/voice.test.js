@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Platform} from 'react-native';
 import {
   launch,
   pass,
@@ -52,7 +52,14 @@ test('a noun is said on request with its article, in the device’s Italian voic
   expect(spoken()).toEqual([]);
   await tap('card-speak');
   expect(Speech.speak.mock.calls).toEqual([
-    ['il pane', {language: 'it-IT', voice: 'it-local', rate: 0.9}],
+    [
+      'il pane',
+      {
+        language: 'it-IT',
+        voice: Platform.OS === 'ios' ? undefined : 'it-local',
+        rate: 0.9,
+      },
+    ],
   ]);
 });
 

@@ -1,3 +1,4 @@
 export {checkRows} from './checkRows';
-export {ImportError, NO_WORDS} from './ImportError';
+export {ImportError, NO_WORDS, UNREADABLE} from './ImportError';
 export {layoutOf} from './layoutOf';
+export {LIMITS} from './limits';

@@ -10,6 +10,8 @@ export const MAX_COLUMNS = 100;
 /** A header and the titles above it, which do not count towards MAX_ROWS. */
 export const MAX_HEADING_ROWS = 10;
 
+export const LIMITS = `Up to ${formatCount(MAX_ROWS)} rows and ${MAX_BYTES / MEGABYTE} MB`;
+
 const SPLIT_IT = 'Split it into smaller files and import them one by one.';
 const COPY_THE_WORDS =
   'Copy the words and their translations into a new file and import that.';

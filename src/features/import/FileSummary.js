@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import Message from '../../components/Message';
 import Panel from '../../components/Panel';
 import Row from '../../components/Row';
 import {NO_WORDS} from '../../domain/import';
@@ -47,9 +48,10 @@ const FileSummary = ({
       </AppText>
     )}
     {valid.length === 0 && (
-      <AppText role="alert" tone="danger" bold testID="import-error">
-        {NO_WORDS}. Each row below says why.
-      </AppText>
+      <Message
+        testID="import-error"
+        text={`${NO_WORDS}. Each row below says why.`}
+      />
     )}
   </Panel>
 );

@@ -1,10 +1,11 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useNavigation} from '@react-navigation/native';
+
 import {useCallback, useMemo, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import Button from '../../components/Button';
 import Pending from '../../components/Pending';
 import Screen from '../../components/Screen';
+import useLeave from '../../components/useLeave';
 import useSingleFlight from '../../components/useSingleFlight';
 import {addWords, createList, loadTermKeys} from '../../db/lists';
 import {checkRows, layoutOf} from '../../domain/import';
@@ -19,7 +20,7 @@ import TargetChoice from './TargetChoice';
 import Working from '../../components/Working';
 
 const ImportPreview = ({fileName, table, onPickAnother}) => {
-  const navigation = useNavigation();
+  const leave = useLeave();
   const [layout, setLayout] = useState(() => layoutOf(table));
   const [chosenId, setChosenId] = useState(null);
   const target = useLiveQuery(
@@ -52,9 +53,7 @@ const ImportPreview = ({fileName, table, onPickAnother}) => {
       );
     }
     showToast(`Imported ${countOf(words.length, 'word')}`);
-    if (navigation.isFocused()) {
-      navigation.replace('ListEditor', {listId});
-    }
+    leave('ListEditor', {listId});
   };
   const [handleImport, saving] = useSingleFlight(() =>
     saved(chosenId ? save() : handleSubmit(save)()),

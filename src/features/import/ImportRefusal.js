@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import EmptyState from '../../components/EmptyState';
-import {ImportError, UNREADABLE} from '../../domain/import/ImportError';
+import useAnnouncement from '../../components/useAnnouncement';
+import {ImportError, UNREADABLE} from '../../domain/import';
 
 const PICKER_FAILED = {
   message: UNREADABLE,
@@ -11,8 +12,9 @@ const PICKER_FAILED = {
 const ImportRefusal = ({error}) => {
   const {message, detail} =
     error instanceof ImportError ? error : PICKER_FAILED;
+  useAnnouncement(`${message}. ${detail}`);
   return (
-    <View role="alert" testID="import-error" style={styles.refusal}>
+    <View testID="import-error" style={styles.refusal}>
       <EmptyState icon="alert" fill="coral" title={message} message={detail} />
     </View>
   );

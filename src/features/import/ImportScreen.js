@@ -3,6 +3,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
+import {LIMITS} from '../../domain/import';
 import {pickFile} from '../../services/files/pickFile';
 import {readTable} from '../../services/files/readTable';
 import ImportRefusal from './ImportRefusal';
@@ -55,7 +56,7 @@ const ImportScreen = () => {
           title="Two columns: word, translation"
           message="Choose a .csv, .xlsx or .xls file, or text exported from Anki. You see a preview before anything is saved.">
           <AppText variant="caption" tone="muted" center>
-            Up to 5,000 rows and 5 MB
+            {LIMITS}
           </AppText>
         </EmptyState>
       )}

@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import IconButton from '../../components/IconButton';
 import useConfirm from '../../components/useConfirm';
+import useLeave from '../../components/useLeave';
 import {deleteList} from '../../db/lists';
 import {countOf} from '../../domain/text';
 import {saved} from '../../store/toastStore';
 
 const ListActions = ({list}) => {
   const navigation = useNavigation();
+  const leave = useLeave();
   const [dialog, confirm] = useConfirm();
   const handleDelete = () =>
     confirm({
@@ -14,8 +16,8 @@ const ListActions = ({list}) => {
       message: `“${list.name}”, its ${countOf(list.count, 'word')} and their progress and history will be gone for good.`,
       action: 'Delete list',
       onConfirm: async () => {
-        if ((await saved(deleteList(list.id))) && navigation.isFocused()) {
-          navigation.goBack();
+        if (await saved(deleteList(list.id))) {
+          leave();
         }
       },
     });

@@ -11,23 +11,21 @@ import {saved} from '../../store/toastStore';
 import useDiscardGuard from './useDiscardGuard';
 
 /** Names a new list, or renames `route.params.list`. */
-const ListFormScreen = ({navigation, route}) => {
+const ListFormScreen = ({route}) => {
   const list = route.params?.list;
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(listSchema),
     defaultValues: {name: list?.name ?? '', level: list?.level ?? null},
   });
-  const [dialog, markSaved] = useDiscardGuard(formState.isDirty);
+  const [dialog, leaveSaved] = useDiscardGuard(formState.isDirty);
 
   const save = async values => {
     if (list) {
       await updateList(list.id, values, Date.now());
-      markSaved();
-      navigation.goBack();
+      leaveSaved();
     } else {
       const listId = await createList({...values, origin: 'user'}, Date.now());
-      markSaved();
-      navigation.replace('ListEditor', {listId});
+      leaveSaved('ListEditor', {listId});
     }
   };
   const [handleSave] = useSingleFlight(

@@ -1,8 +1,8 @@
 import {useNetworkState} from 'expo-network';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import Message from '../../components/Message';
 import useSingleFlight from '../../components/useSingleFlight';
 import {cleanText} from '../../domain/text';
 import {translationSuggester} from '../../services/translation';
@@ -41,11 +41,7 @@ const SuggestButton = ({form}) => {
         disabled={offline || !term}
         onPress={handleSuggest}
       />
-      {note && (
-        <AppText role="alert" variant="caption" tone="muted" center>
-          {note}
-        </AppText>
-      )}
+      {note && <Message text={note} tone="muted" center />}
     </>
   );
 };

@@ -12,7 +12,7 @@ import SuggestButton from './SuggestButton';
 import useDiscardGuard from './useDiscardGuard';
 
 /** Adds words to a list one after another, or edits `route.params.word`. */
-const WordFormScreen = ({navigation, route}) => {
+const WordFormScreen = ({route}) => {
   const {listId, word} = route.params;
   const form = useForm({
     resolver: async (...input) =>
@@ -22,13 +22,12 @@ const WordFormScreen = ({navigation, route}) => {
       translation: word?.translation ?? '',
     },
   });
-  const [dialog, markSaved] = useDiscardGuard(form.formState.isDirty);
+  const [dialog, leaveSaved] = useDiscardGuard(form.formState.isDirty);
 
   const save = async values => {
     if (word) {
       await updateWord(word.id, values, Date.now());
-      markSaved();
-      navigation.goBack();
+      leaveSaved();
     } else {
       await addWords(listId, [values], 'user', Date.now());
       showToast(`Added “${values.term}”`);

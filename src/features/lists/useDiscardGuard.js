@@ -1,29 +1,32 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import useConfirm from '../../components/useConfirm';
+import useLeave from '../../components/useLeave';
 
-/** Asks before a form with unsaved text is left. Returns [dialog, markSaved]. */
+/** Asks before a form with unsaved text is left. Returns [dialog, leaveSaved]. */
 const useDiscardGuard = isDirty => {
   const navigation = useNavigation();
   const [dialog, confirm] = useConfirm();
+  const leave = useLeave();
   const isSaved = useRef(false);
   usePreventRemove(isDirty, ({data}) => {
-    const leave = () => navigation.dispatch(data.action);
+    const proceed = () => navigation.dispatch(data.action);
     if (isSaved.current) {
-      leave();
+      proceed();
     } else {
       confirm({
         title: 'Discard what you typed?',
         message: 'It has not been saved.',
         action: 'Discard',
-        onConfirm: leave,
+        onConfirm: proceed,
       });
     }
   });
-  const markSaved = () => {
+  const leaveSaved = (...destination) => {
     isSaved.current = true;
+    leave(...destination);
   };
-  return [dialog, markSaved];
+  return [dialog, leaveSaved];
 };
 
 export default useDiscardGuard;

@@ -3,6 +3,7 @@ import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import Labelled from '../../components/Labelled';
 import Row from '../../components/Row';
+import {announce} from '../../services/screenReader';
 import {useSetting} from '../../store/settingsStore';
 
 const SettingStepper = ({
@@ -16,7 +17,9 @@ const SettingStepper = ({
 }) => {
   const [value, setValue] = useSetting(field);
   const handleStep = direction => {
-    setValue(Number((value + direction * step).toFixed(1)));
+    const next = Number((value + direction * step).toFixed(1));
+    setValue(next);
+    announce(format(next));
     onChange?.();
   };
   return (
@@ -33,7 +36,7 @@ const SettingStepper = ({
       <AppText
         variant="subhead"
         center
-        aria-live="polite"
+
         testID={field}
         style={styles.value}>
         {format(value)}

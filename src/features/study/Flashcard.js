@@ -37,11 +37,14 @@ const Flashcard = () => {
               <CardFront {...front} />
             </CardSurface>
           }>
-          <CardSurface testID="card" style={styles.face} onPress={flip}>
+          <CardSurface
+            testID="card"
+            style={styles.face}
+            onPress={flipped ? undefined : flip}>
             {flipped ? (
               <CardBack word={card} prompt={prompt} />
             ) : (
-              <CardFront {...front} termTestID="card-term" />
+              <CardFront {...front} termTestID="card-term" onPress={flip} />
             )}
           </CardSurface>
         </Flip>

@@ -23,7 +23,7 @@ const RatingButtons = ({waiting}) => {
         testID={`rate-${rating}`}
         aria-label={interval ? `${label}, ${interval}` : label}
         disabled={waiting}
-        style={[styles.half, styles.button, {backgroundColor: FILLS[fill]}]}
+        style={[styles.button, {backgroundColor: FILLS[fill]}]}
         onPress={() => rate(rating)}>
         <AppText variant="subhead" tone="onFill" center style={styles.label}>
           {label}
@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
   half: {flexGrow: 1, minWidth: '47%'},
   label: {minWidth: 56},
   button: {
+    flexGrow: 1,
     minHeight: RATING_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,12 +1,12 @@
-import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
+import Message from '../../components/Message';
 import Panel from '../../components/Panel';
 import {offersBreak, positionOf} from '../../domain/session';
 import {formatCount} from '../../domain/text';
-import {announce} from '../../services/screenReader';
+
 import {useSessionStore} from '../../store/sessionStore';
 import {SAVE_FAILED} from '../../store/toastStore';
 import {SIZE} from '../../theme';
@@ -19,19 +19,11 @@ const SessionNotice = () => {
   const setStopped = useSessionStore(state => state.setStopped);
   const position = positionOf(session);
 
-  useEffect(() => {
-    if (failed) {
-      announce(SAVE_FAILED);
-    }
-  }, [failed]);
-
   if (failed) {
     return (
       <Panel row testID="save-error" style={styles.notice}>
         <Icon name="alert-circle" tone="danger" />
-        <AppText variant="caption" tone="danger" bold style={styles.text}>
-          {SAVE_FAILED}
-        </AppText>
+        <Message text={SAVE_FAILED} style={styles.text} />
       </Panel>
     );
   }

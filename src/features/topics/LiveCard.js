@@ -14,16 +14,18 @@ const LiveCard = ({plan, latestPlan}) => {
   const {height} = useWindowDimensions();
   const startStudy = useStartStudy();
   const {card, session} = plan;
+  const handleFlip = () => startStudy(latestPlan(), true);
   return (
     <View style={styles.live}>
       <CardSurface
         testID="first-card"
         style={{minHeight: Math.min(340, height / 3)}}
-        onPress={() => startStudy(latestPlan(), true)}>
+        onPress={handleFlip}>
         <CardFront
           word={card}
           prompt={promptFor(card)}
           practice={session.practice}
+          onPress={handleFlip}
         />
       </CardSurface>
       <AppText variant="caption" tone="muted" center testID="plan">

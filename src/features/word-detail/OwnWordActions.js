@@ -1,11 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import IconButton from '../../components/IconButton';
 import useConfirm from '../../components/useConfirm';
+import useLeave from '../../components/useLeave';
 import {deleteWord} from '../../db/lists';
 import {saved} from '../../store/toastStore';
 
 const OwnWordActions = ({word}) => {
   const navigation = useNavigation();
+  const leave = useLeave();
   const [dialog, confirm] = useConfirm();
   const handleDelete = () =>
     confirm({
@@ -14,7 +16,7 @@ const OwnWordActions = ({word}) => {
       action: 'Delete',
       onConfirm: async () => {
         if (await saved(deleteWord(word.id, Date.now()))) {
-          navigation.goBack();
+          leave();
         }
       },
     });
