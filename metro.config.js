@@ -5,4 +5,11 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs on WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 
+// These are written into the code, and Metro's cache would otherwise keep their old values.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
+
 module.exports = config;

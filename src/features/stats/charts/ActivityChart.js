@@ -1,8 +1,22 @@
 import Svg, {Line, Text} from 'react-native-svg';
 import {VictoryBar} from 'victory-native/lib/components/victory-bar';
+import {Bar} from 'victory-native/lib/components/victory-primitives/bar';
 import {FONTS, useColors} from '../../../theme';
+import Shape from './Shape';
 
 const AXIS = 24;
+
+const Label = ({x, y, text, textAnchor = 'middle'}) => (
+  <Text
+    x={x}
+    y={y - 5}
+    textAnchor={textAnchor}
+    fill={useColors().muted}
+    fontFamily={FONTS.bold}
+    fontSize={12}>
+    {text}
+  </Text>
+);
 
 /** `days` are {label, reviews}, today last. Bars carry their figure where there is room for it. */
 const ActivityChart = ({days, width, height}) => {
@@ -14,7 +28,6 @@ const ActivityChart = ({days, width, height}) => {
   const last = days.length - 1;
   const isLabelled = index =>
     fitsAll || index === last || (index === peak && last - peak > 2);
-  const lettering = {fill: colors.muted, fontFamily: FONTS.bold, fontSize: 12};
   return (
     <Svg width={width} height={height}>
       <VictoryBar
@@ -29,10 +42,9 @@ const ActivityChart = ({days, width, height}) => {
         barWidth={slot * 0.62}
         cornerRadius={{top: Math.min(3, slot * 0.2)}}
         labels={({datum}) => (isLabelled(datum.x) ? String(datum.y) : null)}
-        style={{
-          data: {fill: colors.marks.blue},
-          labels: {...lettering, padding: 4},
-        }}
+        dataComponent={<Bar pathComponent={<Shape />} />}
+        labelComponent={<Label />}
+        style={{data: {fill: colors.marks.blue}}}
       />
       <Line
         x1={0}
@@ -41,12 +53,8 @@ const ActivityChart = ({days, width, height}) => {
         y2={height - AXIS}
         stroke={colors.outline}
       />
-      <Text {...lettering} x={0} y={height - 6}>
-        {days[0].label}
-      </Text>
-      <Text {...lettering} x={width} y={height - 6} textAnchor="end">
-        Today
-      </Text>
+      <Label x={0} y={height} text={days[0].label} textAnchor="start" />
+      <Label x={width} y={height} text="Today" textAnchor="end" />
     </Svg>
   );
 };

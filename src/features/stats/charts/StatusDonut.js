@@ -1,6 +1,8 @@
 import Svg from 'react-native-svg';
 import {VictoryPie} from 'victory-native/lib/components/victory-pie';
+import {Slice} from 'victory-native/lib/components/victory-primitives/slice';
 import {useColors} from '../../../theme';
+import Shape from './Shape';
 
 /** `slices` are {count, color}. */
 const StatusDonut = ({slices, size}) => {
@@ -17,6 +19,7 @@ const StatusDonut = ({slices, size}) => {
         data={shown.map(({count}) => ({y: count}))}
         colorScale={shown.map(({color}) => color)}
         labels={() => null}
+        dataComponent={<Slice pathComponent={<Shape />} />}
         style={{data: {stroke: colors.card, strokeWidth: 0.5}}}
       />
     </Svg>
