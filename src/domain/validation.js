@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {LEVELS} from './planning';
 import {cleanText, termKey} from './text';
 
-export const DUPLICATE_TERM = 'Already in this list';
+const DUPLICATE_TERM = 'Already in this list';
 
 const text = (label, limit) =>
   z
