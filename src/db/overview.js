@@ -1,8 +1,9 @@
 // The figures on Home, Topics, Stats and the summary.
 import {MINUTE, startOfDay} from '../domain/days';
+import {positionOf} from '../domain/session';
+import {selectAllowance} from './candidates';
 import {read} from './connection';
-import {selectAllowance} from './plans';
-import {selectUnfinished} from './sessions';
+import {selectUnfinished} from './unfinished';
 import {WORD, WORDS_WITH_PROGRESS, flatten} from './words';
 
 const FAVOURITES_SHOWN = 20;
@@ -33,6 +34,7 @@ export const loadHome = now =>
   read(async db => {
     const home = await db.json(SELECT_HOME);
     const counts = await selectCounts(db, now);
+    const unfinished = await selectUnfinished(db, now);
     return {
       ...home,
       now,
@@ -42,7 +44,10 @@ export const loadHome = now =>
       favourites: home.favourites.map(flatten),
       counts,
       allowance: await selectAllowance(db, now),
-      unfinished: await selectUnfinished(db, now),
+      unfinished: unfinished && {
+        title: unfinished.scope.title,
+        ...positionOf(unfinished),
+      },
     };
   });
 
@@ -60,7 +65,7 @@ export const loadStats = now =>
     };
   });
 
-/** {count, mastered, due} by topic id, for one level or for all. */
+/** {count, mastered, learning, due} by topic id, for one level or for all. */
 export const loadTopicTotals = (level, now) =>
   read(db =>
     db.json(
@@ -68,6 +73,7 @@ export const loadTopicTotals = (level, now) =>
          SELECT w.topic_id, json_object(
            'count', count(*),
            'mastered', count(*) FILTER (WHERE p.status = 'mastered'),
+           'learning', count(*) FILTER (WHERE p.status = 'learning'),
            'due', count(*) FILTER (WHERE p.due_at <= ?2)) AS totals
          FROM ${WORDS_WITH_PROGRESS}
          WHERE w.topic_id IS NOT NULL AND (?1 IS NULL OR w.level = ?1)

@@ -1,66 +1,62 @@
-// A plan is a session that has not begun, with its first card. Planning writes nothing.
+// A plan is {session, card}: a session ready to show, with its current card. Planning writes nothing.
 import {randomUUID} from 'expo-crypto';
-import {localDate} from '../domain/days';
-import {planPractice, planStudy, remainingAllowance} from '../domain/planning';
+import {describeRest} from '../domain/descriptions';
+import {planPractice, planStudy} from '../domain/planning';
+import {selectAllowance, selectCandidates} from './candidates';
 import {read} from './connection';
-import {selectCard, selectInScope} from './words';
+import {withCurrentCard} from './sessions';
+import {selectUnfinished} from './unfinished';
 
-export const selectAllowance = async (db, now) => {
-  const [limit, startedToday] = await db.json(
-    `SELECT json_array(daily_new_limit,
-       coalesce((SELECT new_words FROM daily_activity WHERE local_date = ?), 0))
-     FROM settings`,
-    localDate(now),
-  );
-  return remainingAllowance(limit, startedToday);
-};
-
-export const selectCandidates = async (db, scope) => {
-  const rows = await selectInScope(
-    db,
-    "json_array(w.id, coalesce(p.revision, 0), p.due_at, w.level, w.topic_id IS 'verbs')",
-    scope,
-  );
-  return rows.map(([id, revision, dueAt, level, isVerb]) => ({
-    id,
-    revision,
-    dueAt,
-    level,
-    isVerb,
-  }));
-};
-
-const withFirstCard = async (db, scope, words, practice) => ({
-  session: {
-    id: randomUUID(),
-    scope,
-    words: words.map(({id, revision}) => [id, revision]),
-    steps: [],
-    practice,
-  },
-  card: await selectCard(db, words[0]?.id),
+const newSession = (scope, words, practice) => ({
+  id: randomUUID(),
+  scope,
+  words: words.map(({id, revision}) => [id, revision]),
+  steps: [],
+  practice,
 });
 
-const practiceOf = (db, scope, candidates) => {
+const newPractice = (scope, candidates, reason) => {
   const words = planPractice(candidates, Math.random);
-  return withFirstCard(db, scope, words, {
+  return newSession(scope, words, {
+    reason,
     hasVerbs: words.some(word => word.isVerb),
     firstPick: Math.floor(Math.random() * 6),
   });
 };
 
 export const loadPracticePlan = scope =>
-  read(async db => practiceOf(db, scope, await selectCandidates(db, scope)));
+  read(async db =>
+    withCurrentCard(db, newPractice(scope, await selectCandidates(db, scope))),
+  );
 
-/** The scope's study session or, with nothing due and no new word allowed, a practice round. */
+export const loadUnfinishedPlan = now =>
+  read(async db => {
+    const session = await selectUnfinished(db, now);
+    return session ? withCurrentCard(db, session) : {};
+  });
+
+/**
+ * A topic's or list's unfinished session, or else a new one for the scope, or else,
+ * with nothing due and no new word allowed, a practice round.
+ */
 export const loadPlan = (scope, now) =>
   read(async db => {
+    const unfinished =
+      scope.kind !== 'due' && (await selectUnfinished(db, now, scope));
+    if (unfinished) {
+      return withCurrentCard(db, unfinished);
+    }
     const candidates = await selectCandidates(db, {...scope, now});
-    const allowance = await selectAllowance(db, now);
-    const {words, ...outlook} = planStudy(candidates, allowance, now);
-    const plan =
+    const plan = planStudy(candidates, await selectAllowance(db, now), now);
+    const {words, dueCount, newCount, nextDueAt} = plan;
+    const session =
       words.length > 0
-        ? await withFirstCard(db, scope, words, null)
-        : await practiceOf(db, scope, candidates);
-    return {...plan, ...outlook, staleAt: outlook.nextDueAt};
+        ? newSession(scope, words, null)
+        : newPractice(scope, candidates, describeRest(plan, now));
+    return {
+      ...(await withCurrentCard(db, session)),
+      dueCount,
+      newCount,
+      staleAt: nextDueAt,
+    };
   });

@@ -2,20 +2,14 @@
 import {randomUUID} from 'expo-crypto';
 import {localDate} from '../domain/days';
 import {isRating, progressAfter} from '../domain/scheduler';
-import {chosenScope} from '../domain/scopes';
-import {
-  catchUpStep,
-  positionOf,
-  queueOf,
-  withStep,
-  withoutLastStep,
-} from '../domain/session';
+
+import {queueOf, withStep, withoutLastStep} from '../domain/session';
 import {read, write} from './connection';
-import {selectAllowance, selectCandidates} from './plans';
+
 import {storeProgress} from './progress';
 import {selectCard} from './words';
 
-const withCurrentCard = async (db, session) => ({
+export const withCurrentCard = async (db, session) => ({
   session,
   card: await selectCard(db, queueOf(session)[0]),
 });
@@ -59,6 +53,8 @@ export const saveAnswer = (session, card, action, now) =>
     const logId = isRating(action) ? randomUUID() : null;
     if (session.steps.length === 0) {
       await insertSession(db, session, now);
+    } else if (session.hasUnsavedStep) {
+      await insertLastStep(db, session, now);
     }
     await storeProgress(db, card.id, after);
     if (logId) {
@@ -73,13 +69,16 @@ export const saveAnswer = (session, card, action, now) =>
         after.status,
       );
     }
-    const next = withStep(session, {
-      action,
-      wordId: card.id,
-      before,
-      after,
-      logId,
-    });
+    const next = withStep(
+      {...session, hasUnsavedStep: false},
+      {
+        action,
+        wordId: card.id,
+        before,
+        after,
+        logId,
+      },
+    );
     await insertLastStep(db, next, now);
     return withCurrentCard(db, next);
   });
@@ -99,51 +98,3 @@ export const saveUndo = session =>
 /** Moves a practice round along, which stores nothing. */
 export const loadCurrentCard = session =>
   read(db => withCurrentCard(db, session));
-
-const selectCaughtUp = async (db, id, now) => {
-  const saved = await db.json(
-    `SELECT json_object('id', id, 'practice', NULL, 'words', json(words),
-       'scope', json_patch(scope, coalesce((SELECT json_object('title', name) FROM word_list WHERE id = scope_id), '{}')),
-       'steps', (SELECT json_group_array(json(step) ORDER BY id) FROM session_step WHERE session_id = ?1))
-     FROM session WHERE id = ?1`,
-    id,
-  );
-  const words = await selectCandidates(
-    db,
-    chosenScope(saved.words.map(([wordId]) => wordId)),
-  );
-  const step = catchUpStep(
-    saved,
-    new Map(words.map(word => [word.id, word])),
-    await selectAllowance(db, now),
-  );
-  return {session: step ? withStep(saved, step) : saved, changed: !!step};
-};
-
-/** {id, title, passed, total} of the latest of today's sessions that still has a card, or null. */
-export const selectUnfinished = async (db, now) => {
-  const ids = await db.json(
-    `SELECT json_group_array(last.session_id ORDER BY last.id DESC)
-     FROM session JOIN session_step last
-       ON last.id = (SELECT max(id) FROM session_step WHERE session_id = session.id)
-     WHERE last.local_date = ? AND last.cards_left > 0`,
-    localDate(now),
-  );
-  for (const id of ids) {
-    const {session} = await selectCaughtUp(db, id, now);
-    const {passed, total} = positionOf(session);
-    if (passed < total) {
-      return {id, title: session.scope.title, passed, total};
-    }
-  }
-  return null;
-};
-
-export const resumeSession = (id, now) =>
-  write(async db => {
-    const {session, changed} = await selectCaughtUp(db, id, now);
-    if (changed) {
-      await insertLastStep(db, session, now);
-    }
-    return withCurrentCard(db, session);
-  });

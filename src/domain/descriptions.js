@@ -1,9 +1,10 @@
 import {describeDue} from './days';
+import {positionOf} from './session';
 import {countOf, formatCount} from './text';
 
 /** What is coming, from the counts on Home: "3 more in 10 min · 12 tomorrow". */
 export const describeOutlook = (counts, now) => {
-  const {laterToday, lastDueToday, tomorrow, nextDueAt} = counts;
+  const {due, laterToday, lastDueToday, tomorrow, nextDueAt} = counts;
   const soon = [
     laterToday > 0 &&
       `${formatCount(laterToday)} more ${describeDue(lastDueToday, now)}`,
@@ -12,7 +13,7 @@ export const describeOutlook = (counts, now) => {
   if (soon.length > 0) {
     return soon.join(' · ');
   }
-  return nextDueAt === null
+  return nextDueAt === null || due > 0
     ? null
     : `Next review ${describeDue(nextDueAt, now)}`;
 };
@@ -28,14 +29,21 @@ export const describeRest = ({unseenCount, nextDueAt}, now) =>
       : `The next word is due ${describeDue(nextDueAt, now)}.`,
   ].join(' ');
 
-/** What a plan holds: "3 due · 20 new". */
-export const describePlan = ({dueCount, newCount}) =>
-  [
+/** What starting a plan gives: "This session: 3 due · 20 new". */
+export const describePlan = ({session, dueCount, newCount}) => {
+  if (session.practice) {
+    return session.practice.reason;
+  }
+  if (session.steps.length > 0) {
+    const {passed, total} = positionOf(session);
+    return `You stopped at ${passed}/${total}`;
+  }
+  const parts = [
     dueCount > 0 && `${formatCount(dueCount)} due`,
     newCount > 0 && `${newCount} new`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ];
+  return `This session: ${parts.filter(Boolean).join(' · ')}`;
+};
 
 /** "A2 · 24 words". */
 export const describeList = ({level, count}) =>

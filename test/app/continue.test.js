@@ -65,3 +65,29 @@ test('words deleted or marked in between drop out', async () => {
   // Undoing the first rating would wipe out the later mark.
   expect(screen.getByTestId('undo')).toBeDisabled();
 });
+
+test('a topic carries on with its unfinished session, unless the level has changed', async () => {
+  await launch();
+  await tap('quick-food');
+  await rate('again', 'good', 'good', 'good');
+  await tap('leave', 'tab-topics', 'topic-food');
+  expect([textOf('plan'), textOf('start')]).toEqual([
+    'You stopped at 3/20',
+    'Continue',
+  ]);
+  expect(textOf('first-card')).toContain('il pane');
+  await tap('back', 'level-A2', 'topic-food');
+  expect(textOf('plan')).toBe('This session: 16 new');
+});
+
+test('new words that another session’s allowance has used drop out', async () => {
+  await launch();
+  await tap('quick-food');
+  await rate('good');
+  await tap('leave', 'quick-verbs');
+  await rate('good', 'good');
+  await tap('leave', 'quick-food');
+  await rate('good');
+  await launch();
+  expect(textOf('continue-session')).toContain('Food · 2/18');
+});

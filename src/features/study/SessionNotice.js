@@ -11,7 +11,7 @@ import {useSessionStore} from '../../store/sessionStore';
 import {SAVE_FAILED} from '../../store/toastStore';
 import {SIZE} from '../../theme';
 
-/** A failed save or a place to stop. Neither stands in the way of the next card. */
+/** A failed save, why this is practice, or a place to stop. None stands in the way of the next card. */
 const SessionNotice = () => {
   const session = useSessionStore(state => state.session);
   const failed = useSessionStore(state => state.failed);
@@ -24,6 +24,13 @@ const SessionNotice = () => {
       <Panel row testID="save-error" style={styles.notice}>
         <Icon name="alert-circle" tone="danger" />
         <Message text={SAVE_FAILED} style={styles.text} />
+      </Panel>
+    );
+  }
+  if (session.practice?.reason && session.steps.length === 0) {
+    return (
+      <Panel style={styles.notice}>
+        <AppText variant="caption">{session.practice.reason}</AppText>
       </Panel>
     );
   }

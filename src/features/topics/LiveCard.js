@@ -5,7 +5,7 @@ import CardFront from '../../components/CardFront';
 import CardSurface from '../../components/CardSurface';
 import Row from '../../components/Row';
 import {loadPracticePlan} from '../../db/plans';
-import {describePlan, describeRest} from '../../domain/descriptions';
+import {describePlan} from '../../domain/descriptions';
 import {promptFor} from '../../domain/prompts';
 import {useStartStudy} from '../../store/useStartStudy';
 
@@ -14,6 +14,7 @@ const LiveCard = ({plan, latestPlan}) => {
   const {height} = useWindowDimensions();
   const startStudy = useStartStudy();
   const {card, session} = plan;
+  const startLabel = session.steps.length > 0 ? 'Continue' : 'Start';
   const handleFlip = () => startStudy(latestPlan(), true);
   return (
     <View style={styles.live}>
@@ -29,13 +30,11 @@ const LiveCard = ({plan, latestPlan}) => {
         />
       </CardSurface>
       <AppText variant="caption" tone="muted" center testID="plan">
-        {session.practice
-          ? describeRest(plan, Date.now())
-          : `This session: ${describePlan(plan)}`}
+        {describePlan(plan)}
       </AppText>
       <Row wrap gap={10}>
         <Button
-          label={session.practice ? 'Start practice' : 'Start'}
+          label={session.practice ? 'Start practice' : startLabel}
           testID="start"
           style={styles.start}
           onPress={() => startStudy(latestPlan())}

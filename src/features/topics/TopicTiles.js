@@ -5,15 +5,13 @@ import TopicTile from './TopicTile';
 
 const TILE_WIDTH = 140;
 // These divide twenty, so the last row is full.
-const COLUMN_COUNTS = [5, 4, 2];
+const COLUMN_COUNTS = [4, 2];
 
 const TopicTiles = ({totals}) => {
   const {width, fontScale} = useWindowDimensions();
-  const room = Math.min(width, SIZE.page) - 2 * SIZE.gutter;
+  const room = Math.min(width, SIZE.tab) - 2 * SIZE.gutter;
   const columns =
-    COLUMN_COUNTS.find(
-      count => count * (TILE_WIDTH + 8 * (count - 2)) * fontScale <= room,
-    ) ?? 1;
+    COLUMN_COUNTS.find(count => count * TILE_WIDTH * fontScale <= room) ?? 1;
   return (
     <View style={styles.grid}>
       {TOPICS.map(topic => (

@@ -13,7 +13,7 @@ const TopicsScreen = () => {
     useCallback(now => loadTopicTotals(level, now), [level]),
   );
   return (
-    <Screen title="Topics" tab wide>
+    <Screen title="Topics" tab>
       <LevelFilter />
       {totals.data ? (
         <TopicTiles totals={totals.data} />
