@@ -2,16 +2,16 @@ import {create} from 'zustand';
 import {loadSettings, saveSetting} from '../db/settings';
 import {saved} from './toastStore';
 
-export const useSettingsStore = create((set, get) => ({
+export const useSettingsStore = create(set => ({
   // Until the stored settings are read, as on the screen for a database that will not open.
   theme: 'system',
 
   load: async () => set(await loadSettings()),
 
+  /** A setting shows only once it is saved, so what the learner sees survives a relaunch. */
   change: async (field, value) => {
-    set({[field]: value});
-    if (!(await saved(saveSetting(field, value)))) {
-      await get().load();
+    if (await saved(saveSetting(field, value))) {
+      set({[field]: value});
     }
   },
 }));

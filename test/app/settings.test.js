@@ -35,7 +35,7 @@ test('settings start at safe defaults and survive a relaunch', async () => {
   expect(shown()).toEqual([true, true, true, true, '50', '0.5×']);
 });
 
-test('a setting that cannot be saved goes back, and says so', async () => {
+test('a setting that cannot be saved stays as it was, and says so', async () => {
   await launch();
   await tap('tab-settings');
   disk.db.pragma('query_only = ON');
