@@ -33,19 +33,10 @@
         display: flex;
         overflow: clip;
       }
-      #announcer {
-        position: fixed;
-        top: 0;
-        width: 1px;
-        height: 1px;
-        overflow: hidden;
-        clip-path: inset(50%);
-      }
     </style>
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
-    <div id="announcer" aria-live="polite"></div>
   </body>
 </html>

@@ -5,7 +5,7 @@ import Bubble from './Bubble';
 import CardTools from './CardTools';
 import Headword from './Headword';
 
-const CardFront = ({word, prompt, practice, termTestID, onPress}) => (
+const CardFront = ({word, prompt, practice, termProps, onPress}) => (
   <>
     <CardTools word={word} spoken={speakableText(prompt, false)}>
       {practice && <Bubble label="Practice" fill="cyan" />}
@@ -21,7 +21,7 @@ const CardFront = ({word, prompt, practice, termTestID, onPress}) => (
         tabIndex={-1}
         style={styles.middle}
         onPress={onPress}>
-        <Headword {...prompt.question} testID={termTestID} />
+        <Headword {...prompt.question} {...termProps} />
         {prompt.hint && (
           <AppText tone="muted" center>
             ({prompt.hint})

@@ -32,7 +32,7 @@ const Header = ({title, tab, children}) => {
 };
 
 const styles = StyleSheet.create({
-  header: {minHeight: 52, paddingHorizontal: 6},
+  header: {minHeight: 52, paddingHorizontal: 6, paddingVertical: 4},
   tab: {minHeight: 68, paddingTop: 8, paddingHorizontal: SIZE.gutter},
   title: {flex: 1},
 });

@@ -3,9 +3,9 @@ import useAnnouncement from './useAnnouncement';
 
 /** A line that tells what went wrong, to the eye and to a screen reader. */
 const Message = ({text, tone = 'danger', ...props}) => {
-  useAnnouncement(text);
+  const announced = useAnnouncement(text);
   return (
-    <AppText variant="caption" tone={tone} bold {...props}>
+    <AppText variant="caption" tone={tone} bold {...announced} {...props}>
       {text}
     </AppText>
   );

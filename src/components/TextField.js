@@ -34,8 +34,13 @@ const useStyles = themed(colors =>
       color: colors.text,
       fontFamily: FONTS.medium,
       fontSize: 16,
+      outlineColor: colors.link,
     },
-    invalid: {borderColor: colors.danger, borderWidth: 2},
+    invalid: {
+      borderColor: colors.danger,
+      borderWidth: 2,
+      outlineColor: colors.danger,
+    },
   }),
 );
 

@@ -16,7 +16,7 @@ const Toast = () => {
   const toast = useToastStore(state => state.toast);
   const hide = useToastStore(state => state.hide);
 
-  useAnnouncement(toast?.message);
+  const announced = useAnnouncement(toast?.message);
   useEffect(() => {
     if (toast) {
       const timer = setTimeout(hide, SHOWN_MS);
@@ -32,8 +32,8 @@ const Toast = () => {
           styles.layer,
           {paddingBottom: bottom + ABOVE_BUTTONS},
         ]}>
-        <View testID="toast" style={styles.toast}>
-          <AppText tone="card" bold center>
+        <View testID="toast" {...announced} style={styles.toast}>
+          <AppText tone="card" bold center numberOfLines={4}>
             {toast.message}
           </AppText>
         </View>

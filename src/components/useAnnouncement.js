@@ -1,13 +1,14 @@
 import {useEffect} from 'react';
-import {announce} from '../services/screenReader';
+import {ANNOUNCED, announce} from '../services/screenReader';
 
-/** Has a screen reader say `text` when it appears or changes. On a phone no role does that. */
-const useAnnouncement = text =>
+/** Has a screen reader say `text` when it appears or changes. Returns props for the element that shows it. */
+const useAnnouncement = text => {
   useEffect(() => {
     if (text) {
       announce(text);
-      return () => announce('');
     }
   }, [text]);
+  return ANNOUNCED;
+};
 
 export default useAnnouncement;

@@ -2,6 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {useColors} from '../theme';
+import DoubleTapShield, {raiseShield} from './DoubleTapShield';
 import {PUSHED_SCREENS} from './screens';
 import Tabs from './Tabs';
 
@@ -9,6 +10,7 @@ const Stack = createNativeStackNavigator();
 
 const Navigation = () => {
   const colors = useColors();
+
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -24,14 +26,19 @@ const Navigation = () => {
     [colors],
   );
   return (
-    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        {PUSHED_SCREENS.map(({name, ...screen}) => (
-          <Stack.Screen key={name} name={name} {...screen} />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <DoubleTapShield>
+      <NavigationContainer
+        onStateChange={raiseShield}
+        theme={theme}
+        documentTitle={{enabled: false}}>
+        <Stack.Navigator screenOptions={{headerShown: false}}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {PUSHED_SCREENS.map(({name, ...screen}) => (
+            <Stack.Screen key={name} name={name} {...screen} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </DoubleTapShield>
   );
 };
 

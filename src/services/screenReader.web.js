@@ -1,10 +1,7 @@
 // A page cannot tell whether a screen reader is running.
 export const isScreenReaderOn = async () => false;
 
-/** Speaks through the live region in public/index.html. Empty text clears it. */
-export const announce = (text, lang = 'en') => {
-  Object.assign(document.getElementById('announcer'), {
-    lang,
-    textContent: text,
-  });
-};
+// A browser announces text by its role, when it appears or changes.
+export const announce = () => {};
+
+export const ANNOUNCED = {role: 'alert'};

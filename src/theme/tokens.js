@@ -59,6 +59,13 @@ export const topicFill = ({sortOrder}) =>
 
 export const RADIUS = {card: 40, tile: 20, button: 15, row: 12, pill: 999};
 
-export const SIZE = {target: 44, button: 56, gutter: 16, card: 600, page: 1040};
+export const SIZE = {
+  target: 44,
+  button: 56,
+  gutter: 16,
+  card: 600,
+  tab: 760,
+  page: 1040,
+};
 
 export const FONTS = {medium: 'Nunito_500Medium', bold: 'Nunito_700Bold'};

@@ -12,9 +12,9 @@ const PICKER_FAILED = {
 const ImportRefusal = ({error}) => {
   const {message, detail} =
     error instanceof ImportError ? error : PICKER_FAILED;
-  useAnnouncement(`${message}. ${detail}`);
+  const announced = useAnnouncement(`${message}. ${detail}`);
   return (
-    <View testID="import-error" style={styles.refusal}>
+    <View {...announced} testID="import-error" style={styles.refusal}>
       <EmptyState icon="alert" fill="coral" title={message} message={detail} />
     </View>
   );

@@ -31,7 +31,7 @@ const PreviewRows = ({rows, children}) => {
   );
   const title = [
     rows.length > PREVIEWED ? `First ${PREVIEWED} rows` : 'All rows',
-    shown.length > PREVIEWED && ', then other invalid rows',
+    shown.length > PREVIEWED && ' and all invalid rows',
   ];
   return (
     <FlashList

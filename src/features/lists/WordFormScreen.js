@@ -22,7 +22,8 @@ const WordFormScreen = ({route}) => {
       translation: word?.translation ?? '',
     },
   });
-  const [dialog, leaveSaved] = useDiscardGuard(form.formState.isDirty);
+  const {isDirty, submitCount} = form.formState;
+  const [dialog, leaveSaved] = useDiscardGuard(isDirty);
 
   const save = async values => {
     if (word) {
@@ -50,6 +51,8 @@ const WordFormScreen = ({route}) => {
         <Button
           label={word ? 'Save' : 'Add word'}
           testID="save-word"
+          // A second tap would only complain that the cleared form is empty.
+          waiting={!word && submitCount > 0 && !isDirty}
           onPress={handleSave}
         />
       }>

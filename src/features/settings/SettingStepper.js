@@ -16,9 +16,9 @@ const SettingStepper = ({
   onChange,
 }) => {
   const [value, setValue] = useSetting(field);
-  const handleStep = direction => {
+  const handleStep = async direction => {
     const next = Number((value + direction * step).toFixed(1));
-    setValue(next);
+    await setValue(next);
     announce(format(next));
     onChange?.();
   };
@@ -36,7 +36,7 @@ const SettingStepper = ({
       <AppText
         variant="subhead"
         center
-
+        aria-live="polite"
         testID={field}
         style={styles.value}>
         {format(value)}

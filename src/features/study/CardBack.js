@@ -4,9 +4,15 @@ import CardTools from '../../components/CardTools';
 import WordFacts from '../../components/grammar/WordFacts';
 import Headword from '../../components/Headword';
 import {kindOf} from '../../domain/words';
+import {ANNOUNCED} from '../../services/screenReader';
 
 // Longer questions scroll with the answer, so that they cannot crowd it out.
 const FITS_TOP_LINE = 28;
+
+// On a small phone the end of a long card is out of sight, and the bar says so.
+const showScrollBar = view => {
+  view?.flashScrollIndicators();
+};
 
 const CardBack = ({word, prompt}) => {
   const {text, lang} = prompt.question;
@@ -27,13 +33,18 @@ const CardBack = ({word, prompt}) => {
       <CardTools word={word} spoken={prompt.italian}>
         {onTop && question}
       </CardTools>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
+      <ScrollView
+        ref={showScrollBar}
+        persistentScrollbar
+        tabIndex={0}
+        contentContainerStyle={styles.body}>
         <View style={styles.spare} />
         <View style={styles.answer}>
           <Headword
             {...prompt.answer}
             largest={word.present ? 34 : 40}
             testID="card-translation"
+            {...ANNOUNCED}
           />
           {word.pos && !word.present && (
             <AppText variant="caption" tone="muted" center>

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
 import CardFront from '../../components/CardFront';
 import CardSurface from '../../components/CardSurface';
+import {ANNOUNCED} from '../../services/screenReader';
 import {useSessionStore} from '../../store/sessionStore';
 import CardBack from './CardBack';
 import {currentPrompt} from './currentPrompt';
@@ -44,7 +45,11 @@ const Flashcard = () => {
             {flipped ? (
               <CardBack word={card} prompt={prompt} />
             ) : (
-              <CardFront {...front} termTestID="card-term" onPress={flip} />
+              <CardFront
+                {...front}
+                termProps={{testID: 'card-term', ...ANNOUNCED}}
+                onPress={flip}
+              />
             )}
           </CardSurface>
         </Flip>
@@ -54,7 +59,7 @@ const Flashcard = () => {
 };
 
 const styles = StyleSheet.create({
-  slot: {flex: 1, maxHeight: 680},
+  slot: {flex: 1, maxHeight: 640},
   face: {flex: 1},
 });
 

@@ -8,13 +8,12 @@ import {say} from '../../store/voiceStore';
 /** Announces each side once, auto-plays the Italian, and falls silent when `step` changes. */
 const useCardSounds = (prompt, flipped, step) => {
   const autoPlay = useSettingsStore(state => state.autoPlay);
-  const {text, lang} = flipped ? prompt.answer : prompt.question;
+  const {text} = flipped ? prompt.answer : prompt.question;
   const italian = speakableText(prompt, flipped);
 
   useEffect(() => {
-    announce(text, lang);
-    return () => announce('');
-  }, [text, lang, flipped, step]);
+    announce(text);
+  }, [text, flipped, step]);
 
   useEffect(() => {
     let current = true;

@@ -28,13 +28,30 @@ const actionFor = (key, state) => {
   );
 };
 
+// Space belongs to a button reached with Tab, but not to one that was merely clicked last.
+let isTabbing = false;
+
+const handlePointerDown = () => {
+  isTabbing = false;
+};
+
 const handleKeyDown = event => {
-  if (event.repeat || event.altKey || event.ctrlKey || event.metaKey) {
+  isTabbing ||= event.key === 'Tab';
+  const pressesButton =
+    isTabbing &&
+    event.key === ' ' &&
+    event.target.matches('button, [aria-checked]');
+  if (
+    pressesButton ||
+    event.repeat ||
+    event.altKey ||
+    event.ctrlKey ||
+    event.metaKey
+  ) {
     return;
   }
   const action = actionFor(event.key.toLowerCase(), useSessionStore.getState());
   if (action) {
-    // Space would also press whichever button was clicked last.
     event.preventDefault();
     event.stopPropagation();
     action();
@@ -44,8 +61,11 @@ const handleKeyDown = event => {
 /** Space flips, 1 to 4 rate, Z undoes and R replays. */
 const useStudyKeys = () =>
   useEffect(() => {
-    window.addEventListener('keydown', handleKeyDown, true);
-    return () => window.removeEventListener('keydown', handleKeyDown, true);
+    const listening = new AbortController();
+    const options = {capture: true, signal: listening.signal};
+    window.addEventListener('keydown', handleKeyDown, options);
+    window.addEventListener('pointerdown', handlePointerDown, options);
+    return () => listening.abort();
   }, []);
 
 export default useStudyKeys;

@@ -4,20 +4,18 @@ import Button from '../../components/Button';
 import MarkButtons from '../../components/MarkButtons';
 import Panel from '../../components/Panel';
 import Row from '../../components/Row';
-import StatusBadge from '../../components/StatusBadge';
+
 import useConfirm from '../../components/useConfirm';
 import {changeProgress} from '../../db/progress';
 import {describeDue, formatDate} from '../../domain/days';
 import {saved} from '../../store/toastStore';
 
-const Line = ({label, value, testID, children}) => (
+const Line = ({label, value, testID}) => (
   <Row wrap accessible style={styles.line}>
     <AppText tone="muted">{label}</AppText>
-    {children ?? (
-      <AppText bold testID={testID} style={styles.value}>
-        {value}
-      </AppText>
-    )}
+    <AppText bold testID={testID} style={styles.value}>
+      {value}
+    </AppText>
   </Row>
 );
 
@@ -48,10 +46,7 @@ const ProgressPanel = ({word, onChange}) => {
     });
 
   return (
-    <Panel>
-      <Line label="Status">
-        <StatusBadge status={word.status} testID="word-status" />
-      </Line>
+    <Panel title="Progress">
       <Line
         label="Next review"
         value={describeNextReview(dueAt)}

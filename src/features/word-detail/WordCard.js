@@ -4,11 +4,13 @@ import CardSurface from '../../components/CardSurface';
 import CardTools from '../../components/CardTools';
 import WordFacts from '../../components/grammar/WordFacts';
 import Headword from '../../components/Headword';
+import StatusBadge from '../../components/StatusBadge';
 import {frontOf, kindOf} from '../../domain/words';
 
 const WordCard = ({word}) => (
   <CardSurface style={styles.card}>
     <CardTools word={word} spoken={frontOf(word)}>
+      <StatusBadge status={word.status} testID="word-status" />
       <AppText variant="caption" tone="muted" bold>
         {kindOf(word)}
       </AppText>

@@ -26,6 +26,7 @@ const ActivityChart = ({days, width, height}) => {
   const peak = days.findLastIndex(day => day.reviews === most);
   const fitsAll = slot >= String(most).length * 7.5 + 2;
   const last = days.length - 1;
+  const middle = Math.floor(last / 2);
   const isLabelled = index =>
     fitsAll || index === last || (index === peak && last - peak > 2);
   return (
@@ -37,11 +38,15 @@ const ActivityChart = ({days, width, height}) => {
         padding={{top: AXIS, bottom: AXIS, left: 6, right: 6}}
         domain={{x: [-0.5, last + 0.5], y: [0, most]}}
         data={days
-          .map(({reviews}, x) => ({x, y: reviews}))
+          .map(({reviews}, x) => ({
+            x,
+            y: reviews,
+            label: isLabelled(x) ? String(reviews) : '',
+          }))
           .filter(({y}) => y > 0)}
         barWidth={slot * 0.62}
         cornerRadius={{top: Math.min(3, slot * 0.2)}}
-        labels={({datum}) => (isLabelled(datum.x) ? String(datum.y) : null)}
+
         dataComponent={<Bar pathComponent={<Shape />} />}
         labelComponent={<Label />}
         style={{data: {fill: colors.marks.blue}}}
@@ -54,6 +59,7 @@ const ActivityChart = ({days, width, height}) => {
         stroke={colors.outline}
       />
       <Label x={0} y={height} text={days[0].label} textAnchor="start" />
+      <Label x={(middle + 0.5) * slot} y={height} text={days[middle].label} />
       <Label x={width} y={height} text="Today" textAnchor="end" />
     </Svg>
   );
