@@ -29,10 +29,12 @@ export const useSessionStore = create((set, get) => {
       return;
     }
     saving = session;
+    clearTimeout(settleTimer);
+    set({settled: false});
     const next = await save().catch(() => null);
     if (get().session === session) {
       saving = null;
-      next ? show(next) : set({failed: true});
+      next ? show(next) : set({failed: true, settled: true});
     }
   };
 

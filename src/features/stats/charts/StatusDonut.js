@@ -1,12 +1,11 @@
 import Svg from 'react-native-svg';
 import {VictoryPie} from 'victory-native/lib/components/victory-pie';
 import {Slice} from 'victory-native/lib/components/victory-primitives/slice';
-import {useColors} from '../../../theme';
+
 import Shape from './Shape';
 
 /** `slices` are {count, color}. */
 const StatusDonut = ({slices, size}) => {
-  const colors = useColors();
   const shown = slices.filter(({count}) => count > 0);
   return (
     <Svg width={size} height={size}>
@@ -20,7 +19,6 @@ const StatusDonut = ({slices, size}) => {
         colorScale={shown.map(({color}) => color)}
         labels={() => null}
         dataComponent={<Slice pathComponent={<Shape />} />}
-        style={{data: {stroke: colors.card, strokeWidth: 0.5}}}
       />
     </Svg>
   );
