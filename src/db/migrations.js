@@ -58,16 +58,17 @@ export const MIGRATIONS = [
   CREATE INDEX progress_by_status ON progress (status);
   CREATE INDEX progress_favorites ON progress (favorite_order) WHERE favorite;
 
+  -- Kept in order of word, so that deleting a list touches only its own pages.
   CREATE TABLE review_log (
-    id TEXT PRIMARY KEY,
+    id TEXT NOT NULL,
     word_id TEXT NOT NULL REFERENCES word (id) ON DELETE CASCADE,
     rating TEXT NOT NULL CHECK (rating IN ('again', 'hard', 'good', 'easy')),
     reviewed_at INTEGER NOT NULL,
     local_date TEXT NOT NULL,
     prev_status TEXT NOT NULL,
-    new_status TEXT NOT NULL
-  );
-  CREATE INDEX review_log_by_word ON review_log (word_id);
+    new_status TEXT NOT NULL,
+    PRIMARY KEY (word_id, id)
+  ) WITHOUT ROWID;
 
   -- The log summed by day, so that no screen reads the log itself.
   CREATE TABLE daily_activity (

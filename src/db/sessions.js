@@ -87,7 +87,11 @@ export const saveUndo = session =>
   write(async db => {
     const {wordId, before, logId} = session.steps.at(-1);
     await storeProgress(db, wordId, before);
-    await db.run('DELETE FROM review_log WHERE id = ?', logId);
+    await db.run(
+      'DELETE FROM review_log WHERE word_id = ? AND id = ?',
+      wordId,
+      logId,
+    );
     await db.run(
       'DELETE FROM session_step WHERE id = (SELECT max(id) FROM session_step WHERE session_id = ?)',
       session.id,

@@ -2,6 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import IconButton from '../../components/IconButton';
 import useConfirm from '../../components/useConfirm';
 import useLeave from '../../components/useLeave';
+import useSingleFlight from '../../components/useSingleFlight';
+import Working from '../../components/Working';
 import {deleteList} from '../../db/lists';
 import {countOf} from '../../domain/text';
 import {saved} from '../../store/toastStore';
@@ -10,17 +12,21 @@ const ListActions = ({list}) => {
   const navigation = useNavigation();
   const leave = useLeave();
   const [dialog, confirm] = useConfirm();
+  const [remove, removing] = useSingleFlight(async () => {
+    if (await saved(deleteList(list.id))) {
+      leave();
+    }
+  });
   const handleDelete = () =>
     confirm({
       title: 'Delete this list?',
       message: `“${list.name}”, its ${countOf(list.count, 'word')} and their progress and history will be gone for good.`,
       action: 'Delete list',
-      onConfirm: async () => {
-        if (await saved(deleteList(list.id))) {
-          leave();
-        }
-      },
+      onConfirm: remove,
     });
+  if (removing) {
+    return <Working label="Deleting…" />;
+  }
   return (
     <>
       <IconButton
