@@ -2,19 +2,27 @@ const {spawn} = require('node:child_process');
 const {once} = require('node:events');
 const path = require('node:path');
 
-/** Serves dist/ with the installed command, on a free loopback port. Resolves to {origin, stop}. */
-const serve = async () => {
+/**
+ * Runs a script of server/ on a free loopback port, by default the command that serves dist/.
+ * Resolves to {origin, stop}.
+ */
+const serve = async (script = 'cli.js', env = {}) => {
   const server = spawn(
     process.execPath,
-    [path.join(__dirname, '../../server/cli.js')],
+    [path.join(__dirname, '../../server', script)],
     {
-      env: {...process.env, PORT: '0'},
+      env: {...process.env, HOST: '127.0.0.1', PORT: '0', ...env},
       stdio: ['ignore', 'pipe', 'inherit'],
     },
   );
   const stop = () => server.kill();
   process.once('exit', stop);
-  const [line] = await once(server.stdout, 'data');
+  const [line] = await Promise.race([
+    once(server.stdout, 'data'),
+    once(server, 'exit').then(() => {
+      throw new Error('The server did not start.');
+    }),
+  ]);
   return {origin: String(line).match(/http:\S+/)[0], stop};
 };
 
