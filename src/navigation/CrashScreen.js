@@ -1,7 +1,7 @@
-import Problem from '../components/Problem';
+import FailurePage from '../components/ui/FailurePage';
 
 const CrashScreen = ({resetErrorBoundary}) => (
-  <Problem
+  <FailurePage
     title="Something went wrong"
     message="Your progress is saved, and you can carry on from Home."
     action="Carry on"

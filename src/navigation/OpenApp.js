@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import Toast from '../components/Toast';
+import Toast from '../components/ui/Toast';
 import {applyAppearance} from '../services/appearance';
 import {reportCrash, setCrashReporting} from '../services/crashReports';
 import {useLaunchStore} from '../store/launchStore';

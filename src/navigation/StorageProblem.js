@@ -1,5 +1,5 @@
 import {reloadAppAsync} from 'expo';
-import Problem from '../components/Problem';
+import FailurePage from '../components/ui/FailurePage';
 
 const PROBLEMS = {
   otherTab: {
@@ -20,7 +20,7 @@ const PROBLEMS = {
 };
 
 const StorageProblem = ({problem}) => (
-  <Problem
+  <FailurePage
     {...PROBLEMS[problem]}
     action="Try again"
     onAction={() => reloadAppAsync()}

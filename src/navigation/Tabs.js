@@ -2,7 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {enableScreens, screensEnabled} from 'react-native-screens';
-import Icon from '../components/Icon';
+import Icon from '../components/ui/Icon';
 import {FONTS, useColors} from '../theme';
 import {TABS} from './screens';
 

@@ -1,4 +1,4 @@
-import {deferred} from '../components/deferred';
+import {deferred} from '../components/ui/deferred';
 import {HomeScreen} from '../features/home';
 
 const later = deferred(() => import('./laterFeatures'));

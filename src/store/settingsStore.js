@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 import {loadSettings, saveSetting} from '../db/settings';
-import {saved} from './toastStore';
+import {tryToSave} from './toastStore';
 
 export const useSettingsStore = create(set => ({
   // Until the stored settings are read, as on the screen for a database that will not open.
@@ -10,7 +10,7 @@ export const useSettingsStore = create(set => ({
 
   /** A setting shows only once it is saved, so what the learner sees survives a relaunch. */
   change: async (field, value) => {
-    if (await saved(saveSetting(field, value))) {
+    if (await tryToSave(saveSetting(field, value))) {
       set({[field]: value});
     }
   },

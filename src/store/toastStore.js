@@ -12,7 +12,7 @@ export const useToastStore = create(set => ({
 export const showToast = message => useToastStore.getState().show(message);
 
 /** Resolves to whether a write succeeded, and tells the learner if it did not. */
-export const saved = writing =>
+export const tryToSave = writing =>
   writing.then(
     () => true,
     () => {

@@ -1,15 +1,15 @@
-import Button from '../../components/Button';
-import Labelled from '../../components/Labelled';
-import Panel from '../../components/Panel';
-import useSingleFlight from '../../components/useSingleFlight';
+import Button from '../../components/ui/Button';
+import Labelled from '../../components/ui/Labelled';
+import Panel from '../../components/ui/Panel';
+import useSingleFlight from '../../components/hooks/useSingleFlight';
 import {createList} from '../../db/lists';
 import {describeList} from '../../domain/descriptions';
-import {saved} from '../../store/toastStore';
+import {tryToSave} from '../../store/toastStore';
 
 const CatalogRow = ({entry: {id, title, level, words}, added, onAdded}) => {
   const [handleAdd] = useSingleFlight(async () => {
     const list = {name: title, level, origin: 'catalog', catalogId: id, words};
-    await saved(createList(list, Date.now()));
+    await tryToSave(createList(list, Date.now()));
     await onAdded();
   });
   const label = added ? 'Added' : 'Add';

@@ -1,6 +1,6 @@
-import AppText from '../../components/AppText';
-import Pending from '../../components/Pending';
-import Screen from '../../components/Screen';
+import AppText from '../../components/ui/AppText';
+import QueryFallback from '../../components/ui/QueryFallback';
+import Screen from '../../components/ui/Screen';
 import catalog from '../../content/catalog';
 import {loadLists} from '../../db/lists';
 import {useLiveQuery} from '../../store/useLiveQuery';
@@ -15,7 +15,7 @@ const CatalogScreen = () => {
       <AppText tone="muted">
         Add a list to get your own copy, which you can edit.
       </AppText>
-      <Pending {...lists} />
+      <QueryFallback {...lists} />
       {lists.data &&
         BY_LEVEL.map(entry => (
           <CatalogRow

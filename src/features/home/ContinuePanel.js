@@ -1,7 +1,7 @@
-import Bubble from '../../components/Bubble';
-import Icon from '../../components/Icon';
-import Labelled from '../../components/Labelled';
-import Panel from '../../components/Panel';
+import Bubble from '../../components/ui/Bubble';
+import Icon from '../../components/ui/Icon';
+import Labelled from '../../components/ui/Labelled';
+import Panel from '../../components/ui/Panel';
 import {loadUnfinishedPlan} from '../../db/plans';
 
 import {useStartStudy} from '../../store/useStartStudy';

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import AppText from '../../components/AppText';
-import Tappable from '../../components/Tappable';
+import AppText from '../../components/ui/AppText';
+import Tappable from '../../components/ui/Tappable';
 import {frontOf} from '../../domain/words';
 import {RADIUS, themed} from '../../theme';
 

@@ -1,8 +1,8 @@
 import {ScrollView, StyleSheet} from 'react-native';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Icon from '../../components/Icon';
-import Panel from '../../components/Panel';
+import AppText from '../../components/ui/AppText';
+import Button from '../../components/ui/Button';
+import Icon from '../../components/ui/Icon';
+import Panel from '../../components/ui/Panel';
 import {loadPracticePlan} from '../../db/plans';
 import {FAVOURITES_SCOPE} from '../../domain/scopes';
 import {useStartStudy} from '../../store/useStartStudy';

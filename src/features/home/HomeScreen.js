@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import Pending from '../../components/Pending';
-import Screen from '../../components/Screen';
+import QueryFallback from '../../components/ui/QueryFallback';
+import Screen from '../../components/ui/Screen';
 import {loadHome} from '../../db/overview';
 import {useLaunchStore} from '../../store/launchStore';
 import {useLiveQuery} from '../../store/useLiveQuery';
@@ -32,7 +32,7 @@ const HomeScreen = () => {
           />
         </View>
       ) : (
-        <Pending {...home} />
+        <QueryFallback {...home} />
       )}
     </Screen>
   );

@@ -1,8 +1,8 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import AppText from '../../components/AppText';
-import Bubble from '../../components/Bubble';
-import Panel from '../../components/Panel';
-import Row from '../../components/Row';
+import AppText from '../../components/ui/AppText';
+import Bubble from '../../components/ui/Bubble';
+import Panel from '../../components/ui/Panel';
+import Row from '../../components/ui/Row';
 import {suggestedTopics} from '../../content';
 import {loadPlan} from '../../db/plans';
 import {topicScope} from '../../domain/scopes';

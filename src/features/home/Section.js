@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
-import Row from '../../components/Row';
+import AppText from '../../components/ui/AppText';
+import Row from '../../components/ui/Row';
 
 const Section = ({title, aside, children}) => (
   <View style={styles.section}>

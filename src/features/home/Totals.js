@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
-import Bubble from '../../components/Bubble';
-import Panel from '../../components/Panel';
-import Row from '../../components/Row';
+import AppText from '../../components/ui/AppText';
+import Bubble from '../../components/ui/Bubble';
+import Panel from '../../components/ui/Panel';
+import Row from '../../components/ui/Row';
 
 const Total = ({label, count, icon, fill, testID}) => (
   <Panel row accessible style={styles.total}>

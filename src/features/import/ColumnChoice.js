@@ -1,5 +1,5 @@
-import Choices from '../../components/Choices';
-import Panel from '../../components/Panel';
+import Choices from '../../components/ui/Choices';
+import Panel from '../../components/ui/Panel';
 
 const ColumnChoice = ({layout, onChange}) => {
   // Choosing the column that the other side has swaps the two.

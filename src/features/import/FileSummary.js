@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Message from '../../components/Message';
-import Panel from '../../components/Panel';
-import Row from '../../components/Row';
+import AppText from '../../components/ui/AppText';
+import Button from '../../components/ui/Button';
+import FeedbackLine from '../../components/ui/FeedbackLine';
+import Panel from '../../components/ui/Panel';
+import Row from '../../components/ui/Row';
 import {NO_WORDS} from '../../domain/import';
 import {countOf} from '../../domain/text';
 
@@ -48,7 +48,7 @@ const FileSummary = ({
       </AppText>
     )}
     {valid.length === 0 && (
-      <Message
+      <FeedbackLine
         testID="import-error"
         text={`${NO_WORDS}. Each row below says why.`}
       />

@@ -2,22 +2,22 @@ import {zodResolver} from '@hookform/resolvers/zod';
 
 import {useCallback, useMemo, useState} from 'react';
 import {useForm} from 'react-hook-form';
-import Button from '../../components/Button';
-import Pending from '../../components/Pending';
-import Screen from '../../components/Screen';
-import useLeave from '../../components/useLeave';
-import useSingleFlight from '../../components/useSingleFlight';
+import Button from '../../components/ui/Button';
+import QueryFallback from '../../components/ui/QueryFallback';
+import Screen from '../../components/ui/Screen';
+import useLeave from '../../components/hooks/useLeave';
+import useSingleFlight from '../../components/hooks/useSingleFlight';
 import {addWords, createList, loadTermKeys} from '../../db/lists';
 import {checkRows, layoutOf} from '../../domain/import';
 import {countOf} from '../../domain/text';
 import {listSchema} from '../../domain/validation';
-import {saved, showToast} from '../../store/toastStore';
+import {tryToSave, showToast} from '../../store/toastStore';
 import {useLiveQuery} from '../../store/useLiveQuery';
 import ColumnChoice from './ColumnChoice';
 import FileSummary from './FileSummary';
 import PreviewRows from './PreviewRows';
 import TargetChoice from './TargetChoice';
-import Working from '../../components/Working';
+import BusyLine from '../../components/ui/BusyLine';
 
 const ImportPreview = ({fileName, table, onPickAnother}) => {
   const leave = useLeave();
@@ -56,13 +56,13 @@ const ImportPreview = ({fileName, table, onPickAnother}) => {
     leave('ListEditor', {listId});
   };
   const [handleImport, saving] = useSingleFlight(() =>
-    saved(chosenId ? save() : handleSubmit(save)()),
+    tryToSave(chosenId ? save() : handleSubmit(save)()),
   );
 
   if (!checked) {
     return (
       <Screen title="Import file">
-        <Pending {...target} />
+        <QueryFallback {...target} />
       </Screen>
     );
   }
@@ -73,7 +73,7 @@ const ImportPreview = ({fileName, table, onPickAnother}) => {
       fixed
       footer={
         saving ? (
-          <Working label={`Saving ${words}…`} />
+          <BusyLine label={`Saving ${words}…`} />
         ) : (
           <Button
             label={`Import ${words}`}

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import EmptyState from '../../components/EmptyState';
-import useAnnouncement from '../../components/useAnnouncement';
+import EmptyState from '../../components/ui/EmptyState';
+import useAnnouncement from '../../components/hooks/useAnnouncement';
 import {ImportError, UNREADABLE} from '../../domain/import';
 
 const PICKER_FAILED = {

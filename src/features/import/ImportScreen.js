@@ -1,14 +1,14 @@
 import {useState} from 'react';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import Screen from '../../components/Screen';
+import AppText from '../../components/ui/AppText';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
+import Screen from '../../components/ui/Screen';
 import {LIMITS} from '../../domain/import';
 import {pickFile} from '../../services/files/pickFile';
 import {readTable} from '../../services/files/readTable';
 import ImportRefusal from './ImportRefusal';
 import ImportPreview from './ImportPreview';
-import Working from '../../components/Working';
+import BusyLine from '../../components/ui/BusyLine';
 
 const ImportScreen = () => {
   const [{file, table, error, reading}, setState] = useState({});
@@ -39,7 +39,7 @@ const ImportScreen = () => {
       title="Import file"
       footer={
         reading ? (
-          <Working label="Reading the file…" />
+          <BusyLine label="Reading the file…" />
         ) : (
           <Button
             label={error ? 'Choose another file' : 'Choose a file'}

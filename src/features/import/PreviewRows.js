@@ -1,8 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
-import Panel from '../../components/Panel';
+import AppText from '../../components/ui/AppText';
+import Panel from '../../components/ui/Panel';
 import {RADIUS, SIZE} from '../../theme';
 
 const PREVIEWED = 20;

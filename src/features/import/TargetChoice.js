@@ -1,6 +1,6 @@
-import Choices from '../../components/Choices';
-import ListFields from '../../components/ListFields';
-import Panel from '../../components/Panel';
+import Choices from '../../components/ui/Choices';
+import ListFields from '../../components/words/ListFields';
+import Panel from '../../components/ui/Panel';
 import {loadLists} from '../../db/lists';
 import {useLiveQuery} from '../../store/useLiveQuery';
 

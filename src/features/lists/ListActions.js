@@ -1,19 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
-import IconButton from '../../components/IconButton';
-import useConfirm from '../../components/useConfirm';
-import useLeave from '../../components/useLeave';
-import useSingleFlight from '../../components/useSingleFlight';
-import Working from '../../components/Working';
+import IconButton from '../../components/ui/IconButton';
+import useConfirm from '../../components/hooks/useConfirm';
+import useLeave from '../../components/hooks/useLeave';
+import useSingleFlight from '../../components/hooks/useSingleFlight';
+import BusyLine from '../../components/ui/BusyLine';
 import {deleteList} from '../../db/lists';
 import {countOf} from '../../domain/text';
-import {saved} from '../../store/toastStore';
+import {tryToSave} from '../../store/toastStore';
 
 const ListActions = ({list}) => {
   const navigation = useNavigation();
   const leave = useLeave();
   const [dialog, confirm] = useConfirm();
   const [remove, removing] = useSingleFlight(async () => {
-    if (await saved(deleteList(list.id))) {
+    if (await tryToSave(deleteList(list.id))) {
       leave();
     }
   });
@@ -25,7 +25,7 @@ const ListActions = ({list}) => {
       onConfirm: remove,
     });
   if (removing) {
-    return <Working label="Deleting…" />;
+    return <BusyLine label="Deleting…" />;
   }
   return (
     <>

@@ -1,19 +1,19 @@
 import {useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import Pending from '../../components/Pending';
-import Row from '../../components/Row';
-import Screen from '../../components/Screen';
-import WordList from '../../components/WordList';
+import AppText from '../../components/ui/AppText';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
+import QueryFallback from '../../components/ui/QueryFallback';
+import Row from '../../components/ui/Row';
+import Screen from '../../components/ui/Screen';
+import WordList from '../../components/words/WordList';
 import {deleteWord, loadList} from '../../db/lists';
 import {loadPlan} from '../../db/plans';
 import {loadWords} from '../../db/words';
 import {describeList} from '../../domain/descriptions';
 import {listScope} from '../../domain/scopes';
-import {saved, showToast} from '../../store/toastStore';
+import {tryToSave, showToast} from '../../store/toastStore';
 import {useLiveQuery} from '../../store/useLiveQuery';
 import {useStartStudy} from '../../store/useStartStudy';
 import ListActions from './ListActions';
@@ -33,14 +33,14 @@ const ListEditorScreen = ({navigation, route}) => {
   if (!query.data) {
     return (
       <Screen title="" fixed>
-        <Pending {...query} />
+        <QueryFallback {...query} />
       </Screen>
     );
   }
   const {list, words} = query.data;
 
   const handleDeleteWord = async word => {
-    if (await saved(deleteWord(word.id, Date.now()))) {
+    if (await tryToSave(deleteWord(word.id, Date.now()))) {
       showToast(`Deleted “${word.term}”`);
       query.reload();
     }

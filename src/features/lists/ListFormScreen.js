@@ -1,13 +1,13 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
-import Button from '../../components/Button';
-import ListFields from '../../components/ListFields';
-import Panel from '../../components/Panel';
-import Screen from '../../components/Screen';
-import useSingleFlight from '../../components/useSingleFlight';
+import Button from '../../components/ui/Button';
+import ListFields from '../../components/words/ListFields';
+import Panel from '../../components/ui/Panel';
+import Screen from '../../components/ui/Screen';
+import useSingleFlight from '../../components/hooks/useSingleFlight';
 import {createList, updateList} from '../../db/lists';
 import {listSchema} from '../../domain/validation';
-import {saved} from '../../store/toastStore';
+import {tryToSave} from '../../store/toastStore';
 import useDiscardGuard from './useDiscardGuard';
 
 /** Names a new list, or renames `route.params.list`. */
@@ -29,7 +29,7 @@ const ListFormScreen = ({route}) => {
     }
   };
   const [handleSave] = useSingleFlight(
-    handleSubmit(values => saved(save(values))),
+    handleSubmit(values => tryToSave(save(values))),
   );
 
   return (

@@ -1,13 +1,13 @@
 import {useState} from 'react';
-import Bubble from '../../components/Bubble';
-import Dialog from '../../components/Dialog';
-import EmptyState from '../../components/EmptyState';
-import Icon from '../../components/Icon';
-import IconButton from '../../components/IconButton';
-import Labelled from '../../components/Labelled';
-import Panel from '../../components/Panel';
-import Pending from '../../components/Pending';
-import Screen from '../../components/Screen';
+import Bubble from '../../components/ui/Bubble';
+import Dialog from '../../components/ui/Dialog';
+import EmptyState from '../../components/ui/EmptyState';
+import Icon from '../../components/ui/Icon';
+import IconButton from '../../components/ui/IconButton';
+import Labelled from '../../components/ui/Labelled';
+import Panel from '../../components/ui/Panel';
+import QueryFallback from '../../components/ui/QueryFallback';
+import Screen from '../../components/ui/Screen';
 import {loadLists} from '../../db/lists';
 import {describeList} from '../../domain/descriptions';
 import {useLiveQuery} from '../../store/useLiveQuery';
@@ -33,7 +33,7 @@ const ListsScreen = ({navigation}) => {
           onPress={() => setMenuOpen(true)}
         />
       }>
-      <Pending {...lists} />
+      <QueryFallback {...lists} />
       {lists.data?.length === 0 && (
         <EmptyState
           icon="albums"

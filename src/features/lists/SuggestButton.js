@@ -1,9 +1,9 @@
 import {useNetworkState} from 'expo-network';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import Button from '../../components/Button';
-import Message from '../../components/Message';
-import useSingleFlight from '../../components/useSingleFlight';
+import Button from '../../components/ui/Button';
+import FeedbackLine from '../../components/ui/FeedbackLine';
+import useSingleFlight from '../../components/hooks/useSingleFlight';
 import {cleanText} from '../../domain/text';
 import {translationSuggester} from '../../services/translation';
 import {useSettingsStore} from '../../store/settingsStore';
@@ -41,7 +41,7 @@ const SuggestButton = ({form}) => {
         disabled={offline || !term}
         onPress={handleSuggest}
       />
-      {note && <Message text={note} tone="muted" center />}
+      {note && <FeedbackLine text={note} tone="muted" center />}
     </>
   );
 };

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Button from '../../components/Button';
-import WordRow from '../../components/WordRow';
+import Button from '../../components/ui/Button';
+import WordRow from '../../components/words/WordRow';
 import {RADIUS} from '../../theme';
 
 const SwipeableWord = ({word, onOpen, onDelete}) => {

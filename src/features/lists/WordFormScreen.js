@@ -1,13 +1,13 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
-import Button from '../../components/Button';
-import FormField from '../../components/FormField';
-import Panel from '../../components/Panel';
-import Screen from '../../components/Screen';
-import useSingleFlight from '../../components/useSingleFlight';
+import Button from '../../components/ui/Button';
+import FormField from '../../components/ui/FormField';
+import Panel from '../../components/ui/Panel';
+import Screen from '../../components/ui/Screen';
+import useSingleFlight from '../../components/hooks/useSingleFlight';
 import {addWords, loadTermKeys, updateWord} from '../../db/lists';
 import {wordSchema} from '../../domain/validation';
-import {saved, showToast} from '../../store/toastStore';
+import {tryToSave, showToast} from '../../store/toastStore';
 import SuggestButton from './SuggestButton';
 import useDiscardGuard from './useDiscardGuard';
 
@@ -36,7 +36,9 @@ const WordFormScreen = ({route}) => {
       form.reset();
     }
   };
-  const [handleSave] = useSingleFlight(() => saved(form.handleSubmit(save)()));
+  const [handleSave] = useSingleFlight(() =>
+    tryToSave(form.handleSubmit(save)()),
+  );
 
   const field = {
     control: form.control,

@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
-import useConfirm from '../../components/useConfirm';
-import useLeave from '../../components/useLeave';
+import useConfirm from '../../components/hooks/useConfirm';
+import useLeave from '../../components/hooks/useLeave';
 
 /** Asks before a form with unsaved text is left. Returns [dialog, leaveSaved]. */
 const useDiscardGuard = isDirty => {

@@ -1,14 +1,14 @@
-import Button from '../../components/Button';
-import Panel from '../../components/Panel';
-import useConfirm from '../../components/useConfirm';
-import useSingleFlight from '../../components/useSingleFlight';
+import Button from '../../components/ui/Button';
+import Panel from '../../components/ui/Panel';
+import useConfirm from '../../components/hooks/useConfirm';
+import useSingleFlight from '../../components/hooks/useSingleFlight';
 import {resetAllProgress} from '../../db/progress';
-import {saved, showToast} from '../../store/toastStore';
+import {tryToSave, showToast} from '../../store/toastStore';
 
 const ResetAll = () => {
   const [dialog, confirm] = useConfirm();
   const [reset, resetting] = useSingleFlight(async () => {
-    if (await saved(resetAllProgress())) {
+    if (await tryToSave(resetAllProgress())) {
       showToast('All progress was reset');
     }
   });

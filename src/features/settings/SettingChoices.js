@@ -1,4 +1,4 @@
-import Choices from '../../components/Choices';
+import Choices from '../../components/ui/Choices';
 import {useSetting} from '../../store/settingsStore';
 
 const SettingChoices = ({field, labels, ...props}) => {

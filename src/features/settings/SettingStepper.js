@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
-import AppText from '../../components/AppText';
-import IconButton from '../../components/IconButton';
-import Labelled from '../../components/Labelled';
-import Row from '../../components/Row';
+import AppText from '../../components/ui/AppText';
+import IconButton from '../../components/ui/IconButton';
+import Labelled from '../../components/ui/Labelled';
+import Row from '../../components/ui/Row';
 import {announce} from '../../services/screenReader';
 import {useSetting} from '../../store/settingsStore';
 

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import Labelled from '../../components/Labelled';
-import Tappable from '../../components/Tappable';
+import Labelled from '../../components/ui/Labelled';
+import Tappable from '../../components/ui/Tappable';
 import {useSetting} from '../../store/settingsStore';
 import {themed} from '../../theme';
 

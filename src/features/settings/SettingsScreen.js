@@ -1,5 +1,5 @@
-import Panel from '../../components/Panel';
-import Screen from '../../components/Screen';
+import Panel from '../../components/ui/Panel';
+import Screen from '../../components/ui/Screen';
 import {TRANSLATION_LANGUAGES} from '../../config/languages';
 import ResetAll from './ResetAll';
 import SettingChoices from './SettingChoices';

@@ -1,5 +1,5 @@
-import AppText from '../../components/AppText';
-import Panel from '../../components/Panel';
+import AppText from '../../components/ui/AppText';
+import Panel from '../../components/ui/Panel';
 import {useSettingsStore} from '../../store/settingsStore';
 import {say, useVoiceStore} from '../../store/voiceStore';
 import SettingStepper from './SettingStepper';

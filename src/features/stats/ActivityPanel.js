@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
-import Choices from '../../components/Choices';
-import Panel from '../../components/Panel';
+import AppText from '../../components/ui/AppText';
+import Choices from '../../components/ui/Choices';
+import Panel from '../../components/ui/Panel';
 import {recentDays} from '../../domain/activity';
 import {formatCount} from '../../domain/text';
 import {ActivityChart} from './lazyCharts';

@@ -1,11 +1,11 @@
 import {useEffect} from 'react';
-import Bubble from '../../components/Bubble';
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import Labelled from '../../components/Labelled';
-import Panel from '../../components/Panel';
-import Pending from '../../components/Pending';
-import Screen from '../../components/Screen';
+import Bubble from '../../components/ui/Bubble';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
+import Labelled from '../../components/ui/Labelled';
+import Panel from '../../components/ui/Panel';
+import QueryFallback from '../../components/ui/QueryFallback';
+import Screen from '../../components/ui/Screen';
 import {loadStats} from '../../db/overview';
 import {streakOf} from '../../domain/activity';
 import {countOf} from '../../domain/text';
@@ -25,7 +25,7 @@ const StatsScreen = ({navigation}) => {
   }, []);
   return (
     <Screen title="Stats" tab>
-      <Pending {...stats} />
+      <QueryFallback {...stats} />
       {data && !hasStudied(data) && (
         <EmptyState
           icon="bar-chart"

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
-import Panel from '../../components/Panel';
-import Row from '../../components/Row';
+import AppText from '../../components/ui/AppText';
+import Panel from '../../components/ui/Panel';
+import Row from '../../components/ui/Row';
 import {formatCount} from '../../domain/text';
 import {STATUS_LOOKS, useColors} from '../../theme';
 import {StatusDonut} from './lazyCharts';

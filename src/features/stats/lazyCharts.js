@@ -1,4 +1,4 @@
-import {deferred} from '../../components/deferred';
+import {deferred} from '../../components/ui/deferred';
 
 const charts = deferred(() => import('./charts'));
 

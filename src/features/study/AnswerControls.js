@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import Button from '../../components/Button';
-import MarkButtons from '../../components/MarkButtons';
+import Button from '../../components/ui/Button';
+import MarkButtons from '../../components/card/MarkButtons';
 import {useSessionStore} from '../../store/sessionStore';
 import PracticeModes from './PracticeModes';
 import RatingButtons, {RATING_HEIGHT} from './RatingButtons';

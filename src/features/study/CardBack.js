@@ -1,8 +1,8 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
-import CardTools from '../../components/CardTools';
-import WordFacts from '../../components/grammar/WordFacts';
-import Headword from '../../components/Headword';
+import AppText from '../../components/ui/AppText';
+import CardTools from '../../components/card/CardTools';
+import WordFacts from '../../components/words/WordFacts';
+import Headword from '../../components/card/Headword';
 import {kindOf} from '../../domain/words';
 import {ANNOUNCED} from '../../services/screenReader';
 

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
-import CardFront from '../../components/CardFront';
-import CardSurface from '../../components/CardSurface';
+import CardFront from '../../components/card/CardFront';
+import CardSurface from '../../components/card/CardSurface';
 import {ANNOUNCED} from '../../services/screenReader';
 import {useSessionStore} from '../../store/sessionStore';
 import CardBack from './CardBack';

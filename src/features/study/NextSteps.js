@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/ui/Button';
 import {loadPlan, loadPracticePlan} from '../../db/plans';
 import {DUE_SCOPE, chosenScope} from '../../domain/scopes';
 import {countOf} from '../../domain/text';

@@ -1,4 +1,4 @@
-import Choices from '../../components/Choices';
+import Choices from '../../components/ui/Choices';
 import {useSessionStore} from '../../store/sessionStore';
 
 const MODES = [

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import AppText from '../../components/AppText';
-import Row from '../../components/Row';
-import Tappable from '../../components/Tappable';
+import AppText from '../../components/ui/AppText';
+import Row from '../../components/ui/Row';
+import Tappable from '../../components/ui/Tappable';
 import {intervalLabel} from '../../domain/scheduler';
 import {useSessionStore} from '../../store/sessionStore';
 import {FILLS, RADIUS} from '../../theme';

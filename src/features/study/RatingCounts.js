@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
-import Row from '../../components/Row';
+import AppText from '../../components/ui/AppText';
+import Row from '../../components/ui/Row';
 import {summaryOf} from '../../domain/session';
 import {FILLS} from '../../theme';
 import {ratingLook, ratingsOffered} from './ratingLook';

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
-import IconButton from '../../components/IconButton';
-import Row from '../../components/Row';
+import AppText from '../../components/ui/AppText';
+import IconButton from '../../components/ui/IconButton';
+import Row from '../../components/ui/Row';
 import {canUndo, positionOf} from '../../domain/session';
 import {useSessionStore} from '../../store/sessionStore';
 import {themed} from '../../theme';

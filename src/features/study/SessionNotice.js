@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Icon from '../../components/Icon';
-import Message from '../../components/Message';
-import Panel from '../../components/Panel';
+import AppText from '../../components/ui/AppText';
+import Button from '../../components/ui/Button';
+import Icon from '../../components/ui/Icon';
+import FeedbackLine from '../../components/ui/FeedbackLine';
+import Panel from '../../components/ui/Panel';
 import {offersBreak, positionOf} from '../../domain/session';
 import {formatCount} from '../../domain/text';
 
@@ -23,7 +23,7 @@ const SessionNotice = () => {
     return (
       <Panel row testID="save-error" style={styles.notice}>
         <Icon name="alert-circle" tone="danger" />
-        <Message text={SAVE_FAILED} style={styles.text} />
+        <FeedbackLine text={SAVE_FAILED} style={styles.text} />
       </Panel>
     );
   }

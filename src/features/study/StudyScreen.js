@@ -1,6 +1,6 @@
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import Screen from '../../components/Screen';
+import Screen from '../../components/ui/Screen';
 import {useSessionStore} from '../../store/sessionStore';
 import {SIZE} from '../../theme';
 import AnswerControls from './AnswerControls';

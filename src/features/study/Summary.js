@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
-import Bubble from '../../components/Bubble';
-import Button from '../../components/Button';
-import Panel from '../../components/Panel';
-import Row from '../../components/Row';
+import AppText from '../../components/ui/AppText';
+import Bubble from '../../components/ui/Bubble';
+import Button from '../../components/ui/Button';
+import Panel from '../../components/ui/Panel';
+import Row from '../../components/ui/Row';
 import {useSessionStore} from '../../store/sessionStore';
 import {useSettingsStore} from '../../store/settingsStore';
 import {useLiveQuery} from '../../store/useLiveQuery';

@@ -1,6 +1,6 @@
-import AppText from '../../components/AppText';
-import Labelled from '../../components/Labelled';
-import Panel from '../../components/Panel';
+import AppText from '../../components/ui/AppText';
+import Labelled from '../../components/ui/Labelled';
+import Panel from '../../components/ui/Panel';
 import {frontOf} from '../../domain/words';
 
 const SHOWN = 30;

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import AppText from '../../components/AppText';
+import AppText from '../../components/ui/AppText';
 import {FILLS, RADIUS} from '../../theme';
 import {ratingLook} from './ratingLook';
 

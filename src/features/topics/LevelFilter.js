@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import Choices from '../../components/Choices';
+import Choices from '../../components/ui/Choices';
 import {LEVELS} from '../../domain/planning';
 import {useSetting} from '../../store/settingsStore';
 

@@ -1,9 +1,9 @@
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import CardFront from '../../components/CardFront';
-import CardSurface from '../../components/CardSurface';
-import Row from '../../components/Row';
+import AppText from '../../components/ui/AppText';
+import Button from '../../components/ui/Button';
+import CardFront from '../../components/card/CardFront';
+import CardSurface from '../../components/card/CardSurface';
+import Row from '../../components/ui/Row';
 import {loadPracticePlan} from '../../db/plans';
 import {describePlan} from '../../domain/descriptions';
 import {promptFor} from '../../domain/prompts';

@@ -1,9 +1,9 @@
 import {useCallback, useDeferredValue, useMemo} from 'react';
 import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
-import Pending from '../../components/Pending';
-import Screen from '../../components/Screen';
-import WordList from '../../components/WordList';
-import WordRow from '../../components/WordRow';
+import QueryFallback from '../../components/ui/QueryFallback';
+import Screen from '../../components/ui/Screen';
+import WordList from '../../components/words/WordList';
+import WordRow from '../../components/words/WordRow';
 import {topicById} from '../../content';
 import {loadPlan} from '../../db/plans';
 import {loadWords} from '../../db/words';
@@ -32,7 +32,7 @@ const TopicDetailScreen = ({route}) => {
   const liveCard = plan.data?.card ? (
     <LiveCard plan={plan.data} latestPlan={plan.latest} />
   ) : (
-    <Pending {...plan} />
+    <QueryFallback {...plan} />
   );
   return (
     <Screen title={scope.title} fixed wide={twoPanes}>
@@ -48,7 +48,7 @@ const TopicDetailScreen = ({route}) => {
           <WordList
             words={rows}
             header={!twoPanes && liveCard}
-            empty={<Pending {...words} />}
+            empty={<QueryFallback {...words} />}
             renderRow={({word, onOpen, searching}) => (
               <WordRow
                 word={word}

@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
-import Pending from '../../components/Pending';
-import Screen from '../../components/Screen';
+import QueryFallback from '../../components/ui/QueryFallback';
+import Screen from '../../components/ui/Screen';
 import {loadTopicTotals} from '../../db/overview';
 import {useSettingsStore} from '../../store/settingsStore';
 import {useLiveQuery} from '../../store/useLiveQuery';
@@ -18,7 +18,7 @@ const TopicsScreen = () => {
       {totals.data ? (
         <TopicTiles totals={totals.data} />
       ) : (
-        <Pending {...totals} />
+        <QueryFallback {...totals} />
       )}
     </Screen>
   );

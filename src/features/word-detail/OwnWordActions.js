@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import IconButton from '../../components/IconButton';
-import useConfirm from '../../components/useConfirm';
-import useLeave from '../../components/useLeave';
+import IconButton from '../../components/ui/IconButton';
+import useConfirm from '../../components/hooks/useConfirm';
+import useLeave from '../../components/hooks/useLeave';
 import {deleteWord} from '../../db/lists';
-import {saved} from '../../store/toastStore';
+import {tryToSave} from '../../store/toastStore';
 
 const OwnWordActions = ({word}) => {
   const navigation = useNavigation();
@@ -15,7 +15,7 @@ const OwnWordActions = ({word}) => {
       message: `“${word.term}” and its progress will be gone for good.`,
       action: 'Delete',
       onConfirm: async () => {
-        if (await saved(deleteWord(word.id, Date.now()))) {
+        if (await tryToSave(deleteWord(word.id, Date.now()))) {
           leave();
         }
       },

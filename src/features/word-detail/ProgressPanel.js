@@ -1,14 +1,14 @@
 import {StyleSheet} from 'react-native';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import MarkButtons from '../../components/MarkButtons';
-import Panel from '../../components/Panel';
-import Row from '../../components/Row';
+import AppText from '../../components/ui/AppText';
+import Button from '../../components/ui/Button';
+import MarkButtons from '../../components/card/MarkButtons';
+import Panel from '../../components/ui/Panel';
+import Row from '../../components/ui/Row';
 
-import useConfirm from '../../components/useConfirm';
+import useConfirm from '../../components/hooks/useConfirm';
 import {changeProgress} from '../../db/progress';
 import {describeDue, formatDate} from '../../domain/days';
-import {saved} from '../../store/toastStore';
+import {tryToSave} from '../../store/toastStore';
 
 const Line = ({label, value, testID}) => (
   <Row wrap accessible style={styles.line}>
@@ -34,7 +34,7 @@ const ProgressPanel = ({word, onChange}) => {
   const {dueAt, reviewCount} = word.progress;
 
   const handleChange = async action => {
-    await saved(changeProgress(word.id, action, Date.now()));
+    await tryToSave(changeProgress(word.id, action, Date.now()));
     onChange();
   };
   const handleReset = () =>

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
-import CardSurface from '../../components/CardSurface';
-import CardTools from '../../components/CardTools';
-import WordFacts from '../../components/grammar/WordFacts';
-import Headword from '../../components/Headword';
-import StatusBadge from '../../components/StatusBadge';
+import AppText from '../../components/ui/AppText';
+import CardSurface from '../../components/card/CardSurface';
+import CardTools from '../../components/card/CardTools';
+import WordFacts from '../../components/words/WordFacts';
+import Headword from '../../components/card/Headword';
+import StatusBadge from '../../components/words/StatusBadge';
 import {frontOf, kindOf} from '../../domain/words';
 
 const WordCard = ({word}) => (

@@ -1,6 +1,6 @@
 import {useCallback, useEffect} from 'react';
-import Pending from '../../components/Pending';
-import Screen from '../../components/Screen';
+import QueryFallback from '../../components/ui/QueryFallback';
+import Screen from '../../components/ui/Screen';
 import {loadCard} from '../../db/words';
 import {stopSpeaking} from '../../services/speech';
 import {useLiveQuery} from '../../store/useLiveQuery';
@@ -23,7 +23,7 @@ const WordDetailScreen = ({route}) => {
           <ProgressPanel word={word} onChange={query.reload} />
         </>
       ) : (
-        <Pending {...query} />
+        <QueryFallback {...query} />
       )}
     </Screen>
   );

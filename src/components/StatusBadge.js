@@ -1,8 +1,0 @@
-import {STATUS_LOOKS} from '../theme';
-import Bubble from './Bubble';
-
-const StatusBadge = ({status, testID}) => (
-  <Bubble {...STATUS_LOOKS[status]} testID={testID} />
-);
-
-export default StatusBadge;

@@ -1,0 +1,48 @@
+import {Modal, ScrollView, StyleSheet} from 'react-native';
+import {SIZE, themed} from '../../theme';
+import Button from './Button';
+import Panel from './Panel';
+
+/** The one dialog, since Alert does nothing on the web. It is open while it is mounted. */
+const Dialog = ({title, cancelLabel = 'Cancel', onCancel, children}) => {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onCancel}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.centre}>
+        <Panel title={title} style={styles.dialog}>
+          {children}
+          <Button
+            kind="quiet"
+            label={cancelLabel}
+            testID="dialog-cancel"
+            onPress={onCancel}
+          />
+        </Panel>
+      </ScrollView>
+    </Modal>
+  );
+};
+
+const useStyles = themed(colors =>
+  StyleSheet.create({
+    scrim: {backgroundColor: colors.scrim},
+    centre: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      padding: SIZE.gutter,
+    },
+    dialog: {width: '100%', maxWidth: 400, padding: 20},
+  }),
+);
+
+export default Dialog;

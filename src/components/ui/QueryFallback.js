@@ -1,0 +1,34 @@
+import {useEffect, useState} from 'react';
+import Button from './Button';
+import EmptyState from './EmptyState';
+import BusyLine from './BusyLine';
+
+// Most reads take a frame or two, and a spinner for that long is only a flicker.
+const NOTICED_MS = 400;
+
+const Loading = () => {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), NOTICED_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return slow && <BusyLine label="Loading…" />;
+};
+
+/** Stands in for the `data` of a query until it has come. */
+const QueryFallback = ({data, error, reload}) => {
+  if (!error) {
+    return data === undefined && <Loading />;
+  }
+  return (
+    <EmptyState
+      icon="alert"
+      fill="coral"
+      title="Could not load this"
+      message="Nothing has been lost.">
+      <Button label="Try again" onPress={reload} />
+    </EmptyState>
+  );
+};
+
+export default QueryFallback;

@@ -1,0 +1,36 @@
+import {useEffect, useState} from 'react';
+import QueryFallback from './QueryFallback';
+
+/**
+ * Components whose code loads on demand. Unlike with React.lazy, one that is already loaded
+ * draws in the same frame, and a failed load can be tried again.
+ */
+export const deferred = importModule => {
+  let loaded;
+  const load = async () => {
+    loaded = await importModule();
+    return loaded;
+  };
+
+  const component = pick => {
+    const Deferred = props => {
+      const [{module, error}, setAttempt] = useState({module: loaded});
+      useEffect(() => {
+        if (!module && !error) {
+          load().then(
+            result => setAttempt({module: result}),
+            failure => setAttempt({error: failure}),
+          );
+        }
+      }, [module, error]);
+      if (!module) {
+        return <QueryFallback error={error} reload={() => setAttempt({})} />;
+      }
+      const Component = pick(module);
+      return <Component {...props} />;
+    };
+    return Deferred;
+  };
+
+  return {component, preload: () => load().catch(() => null)};
+};

@@ -1,0 +1,21 @@
+import {StyleSheet} from 'react-native';
+import AppText from '../ui/AppText';
+
+/** An English note, with its Italian written between asterisks. */
+const Note = ({text}) => (
+  <AppText variant="caption" tone="muted" style={styles.note}>
+    {text.split('*').map((part, index) =>
+      index % 2 === 0 ? (
+        part
+      ) : (
+        <AppText key={index} variant="caption" lang="it" bold>
+          {part}
+        </AppText>
+      ),
+    )}
+  </AppText>
+);
+
+const styles = StyleSheet.create({note: {paddingHorizontal: 12}});
+
+export default Note;
