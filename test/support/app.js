@@ -1,8 +1,6 @@
 // Drives the whole app through its interface, on a fixed clock.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {getDocumentAsync} from 'expo-document-picker';
-import {File, Paths} from 'expo-file-system';
 import {impactAsync} from 'expo-haptics';
 import {useNetworkState} from 'expo-network';
 import * as Speech from 'expo-speech';
@@ -14,6 +12,7 @@ import {useSessionStore} from '../../src/store/sessionStore';
 import {useSettingsStore} from '../../src/store/settingsStore';
 import {useToastStore} from '../../src/store/toastStore';
 import {useVoiceStore} from '../../src/store/voiceStore';
+import {offerFile} from './picker';
 import {disk} from './sqlite';
 import {travelTo} from './timeZone';
 
@@ -130,12 +129,7 @@ export const launchWithProgress = async ({
 
 /** Opens Import and picks a file with these bytes. */
 export const chooseFile = async (name, bytes) => {
-  const file = new File(Paths.cache, name);
-  jest.spyOn(File.prototype, 'bytes').mockResolvedValue(new Uint8Array(bytes));
-  getDocumentAsync.mockResolvedValue({
-    canceled: false,
-    assets: [{name, size: bytes.length, uri: file.uri}],
-  });
+  offerFile(name, bytes);
   await tap('tab-lists', 'lists-add', 'import-file', 'pick-file');
 };
 

@@ -18,7 +18,8 @@ const ImportScreen = () => {
       const picked = await pickFile();
       if (picked) {
         setState({reading: true});
-        setState({file: picked, table: await readTable(picked)});
+        const read = await readTable(picked).finally(picked.release);
+        setState({file: picked, table: read});
       }
     } catch (failure) {
       setState({error: failure});

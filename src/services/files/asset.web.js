@@ -1,2 +1,4 @@
 export const readAsset = async asset =>
   new Uint8Array(await asset.file.arrayBuffer());
+
+export const releaseAsset = asset => URL.revokeObjectURL(asset.uri);
