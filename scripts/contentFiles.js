@@ -1,8 +1,10 @@
 const {createHash} = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
+const {TENSES, deckOf} = require('../src/domain/grammar/index.js');
 
 const CONTENT = path.join(__dirname, '../src/content');
+const DECKS = path.join(CONTENT, 'decks.json');
 const MANIFEST = path.join(CONTENT, 'manifest.json');
 
 const readJson = file => JSON.parse(fs.readFileSync(file, 'utf8'));
@@ -29,4 +31,19 @@ const buildManifest = () => {
   };
 };
 
-module.exports = {MANIFEST, buildManifest, filesIn, readJson};
+/** The ids of the verbs that each tense schedules, in order, so that starting a tense conjugates nothing. */
+const buildDecks = () => {
+  const {words} = readJson(path.join(CONTENT, 'topics/verbs.json'));
+  return Object.fromEntries(
+    TENSES.map(({name}) => [name, deckOf(name, words).map(verb => verb.id)]),
+  );
+};
+
+module.exports = {
+  DECKS,
+  MANIFEST,
+  buildDecks,
+  buildManifest,
+  filesIn,
+  readJson,
+};

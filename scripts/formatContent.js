@@ -1,8 +1,15 @@
-// Gives each new word its id, rewrites content files with one word a line, and renews the manifest.
+// Gives each new word its id, rewrites content files with one word a line, and renews the manifest and the decks.
 // Usage: node scripts/formatContent.js [file...]   (default: every topic and catalog list)
 const {randomUUID} = require('node:crypto');
 const fs = require('node:fs');
-const {MANIFEST, buildManifest, filesIn, readJson} = require('./contentFiles');
+const {
+  DECKS,
+  MANIFEST,
+  buildDecks,
+  buildManifest,
+  filesIn,
+  readJson,
+} = require('./contentFiles');
 
 const writeRows = (file, head, key, rows) => {
   const fields = Object.entries(head).map(
@@ -29,3 +36,8 @@ const given = process.argv.slice(2);
 
 const {version, topics} = buildManifest();
 writeRows(MANIFEST, {version}, 'topics', topics);
+
+const decks = Object.entries(buildDecks()).map(
+  ([tense, ids]) => `  "${tense}": ${JSON.stringify(ids)}`,
+);
+fs.writeFileSync(DECKS, `{\n${decks.join(',\n')}\n}\n`);

@@ -53,3 +53,20 @@ test('every noun with its article gives that noun', () => {
   );
   expect(wrong.map(senseKey)).toEqual([]);
 });
+
+describe('an article that rules our word out gives no suggestion', () => {
+  const terms = ['mostrare', 'mentire', 'capitale', 'fronte'];
+  const amongFour = createTranslator(
+    entries.filter(({term, gender}) => terms.includes(term) && gender !== 'm'),
+  );
+
+  test.each([
+    ['il mostro', 'mostro'],
+    ['il mento', 'mento'],
+    ['il capitale', 'la capitale'],
+    ['il fronte', 'la fronte'],
+  ])('%s, though it knows %s', (ruledOut, known) => {
+    expect(amongFour(ruledOut, 'en')).toBeUndefined();
+    expect(amongFour(known, 'en')).toBeDefined();
+  });
+});

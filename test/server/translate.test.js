@@ -70,6 +70,13 @@ describe('suggestions', () => {
     ['a plural that the article picks', 'i venti', 'wind'],
     ['the easier homograph', 'vicino', 'near'],
     ['the noun that the article picks', 'il vicino', 'neighbour'],
+    ['a future', 'andremo', 'to go'],
+    ['an imperative with its pronouns', 'vattene', 'to go away'],
+    ['the verb that takes no pronoun', 'alzo', 'to raise'],
+    ['an adjective with an article', 'il rosso', 'red'],
+    ['a missing accent', 'caffe', 'coffee'],
+    ['a missing accent after an article', 'la citta', 'city'],
+    ['a wrong accent', 'perchè', 'because'],
     ['e with no accent', 'e', 'and'],
     ['e with an accent', 'è', 'to be'],
   ])('knows %s: %s', async (_, term, meaning) => {

@@ -16,9 +16,7 @@ const AGREEMENT = {
 const LEADING_ARTICLE = /^(?:(il|lo|la|i|gli|le|un[oa]?) |(l'|un') ?)(.+)$/;
 
 /** "le uova" as `{text: 'uova', agreement: ['f plural']}`. Null when no lower-case article leads. */
-const splitArticle = phrase => {
+export const splitArticle = phrase => {
   const [, whole, elided, text] = LEADING_ARTICLE.exec(phrase) ?? [];
   return text ? {text, agreement: AGREEMENT[whole ?? elided]} : null;
 };
-
-module.exports = {splitArticle};
