@@ -5,25 +5,27 @@ import {
   SafeAreaProvider,
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
-import {OpenApp, StorageProblem} from './src/navigation';
+import {OpenApp, StorageProblem, Upgrading} from './src/navigation';
 import {useLaunchStore} from './src/store/launchStore';
 import {SchemeContext, useChosenScheme} from './src/theme';
 
 const App = () => {
   const scheme = useChosenScheme();
   const ready = useLaunchStore(state => state.ready);
+  const upgrading = useLaunchStore(state => state.upgrading);
   const problem = useLaunchStore(state => state.problem);
 
   useEffect(() => {
-    if (ready) {
+    if (ready || upgrading) {
       hideSplash();
     }
-  }, [ready]);
+  }, [ready, upgrading]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <SchemeContext value={scheme}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        {!ready && upgrading && <Upgrading />}
         {ready &&
           (problem ? <StorageProblem problem={problem} /> : <OpenApp />)}
       </SchemeContext>

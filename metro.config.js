@@ -5,6 +5,11 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs on WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 
+// A module starts up when it is first used, not when it is imported.
+config.transformer.getTransformOptions = async () => ({
+  transform: {experimentalImportSupport: true, inlineRequires: true},
+});
+
 // These are written into the code, and Metro's cache would otherwise keep their old values.
 config.cacheVersion = JSON.stringify(
   Object.entries(process.env)

@@ -24,7 +24,9 @@ for (const colorScheme of ['light', 'dark']) {
   }) => {
     await page.emulateMedia({colorScheme, reducedMotion: 'reduce'});
     await page.setViewportSize(SMALL_PHONE);
-    await app.launchWith(`${dueFood(1)} UPDATE progress SET favorite = 1`);
+    await app.launchWith(
+      `${dueFood(1)} INSERT INTO favorite SELECT word_id, 0 FROM progress`,
+    );
     const screens = [
       [[], 'favourite'],
       [['tab-topics'], 'topic-verbs'],

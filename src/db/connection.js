@@ -14,6 +14,25 @@ const enqueue = job => {
   return result;
 };
 
+const commitListeners = new Set();
+
+/** Calls `listener(author)` after each commit, until the returned function is called. */
+export const onCommit = listener => {
+  commitListeners.add(listener);
+  return () => commitListeners.delete(listener);
+};
+
+const commit = (job, author) =>
+  enqueue(async () => {
+    const result = await job();
+    commitListeners.forEach(listener => listener(author));
+    return result;
+  });
+
+/** Parameters are given one by one, or as a single object of `$names`. */
+const bindings = params =>
+  params[0] && typeof params[0] === 'object' ? params[0] : params;
+
 const withCachedStatements = sqlite => {
   const statements = new Map();
   const execute = async (sql, job) => {
@@ -33,11 +52,13 @@ const withCachedStatements = sqlite => {
   return {
     script: sql => sqlite.execAsync(sql),
     run: (sql, ...params) =>
-      execute(sql, statement => statement.executeAsync(params)),
+      execute(sql, statement => statement.executeAsync(bindings(params))),
     /** Runs a query that selects one JSON value, which crosses to JavaScript far faster than rows. */
     json: (sql, ...params) =>
       execute(sql, async statement => {
-        const result = await statement.executeForRawResultAsync(params);
+        const result = await statement.executeForRawResultAsync(
+          bindings(params),
+        );
         const [row] = await result.getAllAsync();
         return JSON.parse(row?.[0] ?? null);
       }),
@@ -59,11 +80,18 @@ const inTransaction = async job => {
 
 export const read = job => enqueue(() => job(db));
 
-/** Runs `job` as one transaction, which is on disk when the promise resolves. */
-export const write = job => enqueue(() => inTransaction(job));
+/**
+ * Runs `job` as one transaction, which is on disk and announced when the promise resolves.
+ * An `author` lets a listener tell its own commits from others.
+ */
+export const write = (job, author) => commit(() => inTransaction(job), author);
 
-export const openDatabase = () =>
-  enqueue(async () => {
+/** As `write`, for a job of a single statement, which is a transaction by itself. */
+export const writeStatement = (job, author) => commit(() => job(db), author);
+
+/** `onUpgrade` is called before stored data is brought up to this release's format. */
+export const openDatabase = onUpgrade =>
+  commit(async () => {
     db = withCachedStatements(await openDatabaseAsync('flashcards.db'));
     // The browser has no shared memory for a write-ahead log, so it needs the exclusive lock.
     await db.script('PRAGMA locking_mode = EXCLUSIVE');
@@ -76,6 +104,9 @@ export const openDatabase = () =>
        PRAGMA temp_store = MEMORY; PRAGMA journal_size_limit = 4194304`,
     );
     if (format < MIGRATIONS.length) {
+      if (format > 0) {
+        onUpgrade?.();
+      }
       await inTransaction(() =>
         db.script(
           `${MIGRATIONS.slice(format).join(';')}; PRAGMA user_version = ${MIGRATIONS.length}`,

@@ -15,26 +15,26 @@ const UPSERT_WORDS = `
     level = excluded.level, details = excluded.details, topic_id = excluded.topic_id,
     position = excluded.position`;
 
-// A word that left the content stays with a learner who has studied or starred it.
-const DELETE_UNTOUCHED_WORDS = `
-  DELETE FROM word WHERE topic_id IS NOT NULL
-    AND NOT EXISTS (SELECT 1 FROM progress WHERE word_id = word.id)`;
+// Words still at this position after the update have left the content.
+const RETIRED = 1000000;
 
-/** Brings the built-in words up to the bundled content, which is loaded only if it has changed. */
-export const syncContent = now =>
+// Such a word stays with a learner who has studied or starred it.
+const DELETE_RETIRED_WORDS = `
+  DELETE FROM word WHERE topic_id IS NOT NULL AND position = ${RETIRED}
+    AND id NOT IN (SELECT word_id FROM progress)
+    AND id NOT IN (SELECT word_id FROM favorite)`;
+
+/** Brings the built-in words up to the bundled content. Reads queue behind it. */
+export const storeContent = now =>
   write(async db => {
-    const stored = await db.json(
-      'SELECT json_quote(content_version) FROM settings',
-    );
-    if (stored === CONTENT_VERSION) {
-      return;
-    }
     const topics = await loadTopics();
-    await db.run(DELETE_UNTOUCHED_WORDS);
-
+    await db.script(
+      `UPDATE word SET position = ${RETIRED} WHERE topic_id IS NOT NULL`,
+    );
     for (const {id, name, icon, sortOrder, words} of topics) {
       await db.run(UPSERT_TOPIC, id, name, icon, sortOrder);
       await db.run(UPSERT_WORDS, id, iso(now), JSON.stringify(words));
     }
+    await db.script(DELETE_RETIRED_WORDS);
     await db.run('UPDATE settings SET content_version = ?', CONTENT_VERSION);
   });

@@ -116,8 +116,39 @@ export const updateWord = (id, {term, translation}, now) =>
     );
   });
 
+// In the order in which they can be put back.
+const WORD_ROWS = [
+  ['word', 'id'],
+  ['progress', 'word_id'],
+  ['review_log', 'word_id'],
+  ['favorite', 'word_id'],
+];
+
+/** Deletes an own word. Resolves to a function that brings it back, with its star and history. */
 export const deleteWord = (id, now) =>
   write(async db => {
+    const inserts = [];
+    for (const [table, key] of WORD_ROWS) {
+      const columns = await db.json(
+        'SELECT json_group_array(name ORDER BY cid) FROM pragma_table_info(?)',
+        table,
+      );
+      const rows = await db.json(
+        `SELECT json_group_array(json_array(${columns})) FROM ${table} WHERE ${key} = ?`,
+        id,
+      );
+      const values = columns.map((_, index) => `value ->> ${index}`);
+      inserts.push([
+        `INSERT INTO ${table} SELECT ${values} FROM json_each(?)`,
+        JSON.stringify(rows),
+      ]);
+    }
     await touchListOf(db, id, now);
     await db.run('DELETE FROM word WHERE id = ? AND list_id IS NOT NULL', id);
+    return () =>
+      write(async () => {
+        for (const insert of inserts) {
+          await db.run(...insert);
+        }
+      });
   });

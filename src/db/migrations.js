@@ -118,4 +118,119 @@ export const MIGRATIONS = [
   );
   INSERT INTO settings (id) VALUES (1);
   `,
+  `
+  CREATE TABLE favorite (
+    word_id TEXT PRIMARY KEY REFERENCES word (id) ON DELETE CASCADE,
+    position INTEGER NOT NULL
+  ) WITHOUT ROWID;
+  CREATE INDEX favorite_by_position ON favorite (position);
+  INSERT INTO favorite SELECT word_id, coalesce(favorite_order, 0) FROM progress WHERE favorite;
+
+  ALTER TABLE progress RENAME TO word_progress;
+  CREATE TABLE progress (
+    word_id TEXT NOT NULL REFERENCES word (id) ON DELETE CASCADE,
+    kind TEXT NOT NULL DEFAULT 'meaning',
+    status TEXT NOT NULL DEFAULT 'new' CHECK (status IN ('new', 'learning', 'mastered')),
+    ease REAL NOT NULL DEFAULT 2.5,
+    interval_days INTEGER NOT NULL DEFAULT 0,
+    reps INTEGER NOT NULL DEFAULT 0,
+    lapses INTEGER NOT NULL DEFAULT 0,
+    due_at INTEGER,
+    last_reviewed_at INTEGER,
+    manual_status INTEGER NOT NULL DEFAULT 0,
+    review_count INTEGER NOT NULL DEFAULT 0,
+    revision INTEGER NOT NULL DEFAULT 0,
+    missed_slot TEXT,
+    PRIMARY KEY (word_id, kind)
+  ) WITHOUT ROWID;
+  INSERT INTO progress
+    SELECT word_id, 'meaning', status, ease, interval_days, reps, lapses, due_at,
+      last_reviewed_at, manual_status, review_count, revision, NULL
+    FROM word_progress WHERE due_at IS NOT NULL OR revision > 0 ORDER BY word_id;
+  DROP TABLE word_progress;
+  CREATE INDEX progress_by_due ON progress (due_at, revision);
+  CREATE INDEX progress_by_start ON progress (due_at - interval_days * 86400000);
+  CREATE INDEX progress_by_status ON progress (kind, status);
+
+  -- A new column with a default rewrites no row, so this takes no longer with a million logs.
+  ALTER TABLE review_log ADD COLUMN kind TEXT NOT NULL DEFAULT 'meaning';
+
+  DROP TRIGGER count_review;
+  DROP TRIGGER uncount_review;
+  ALTER TABLE daily_activity RENAME TO word_activity;
+  CREATE TABLE daily_activity (
+    local_date TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    reviews INTEGER NOT NULL,
+    new_cards INTEGER NOT NULL,
+    PRIMARY KEY (local_date, kind)
+  ) WITHOUT ROWID;
+  INSERT INTO daily_activity SELECT local_date, 'meaning', reviews, new_words FROM word_activity;
+  DROP TABLE word_activity;
+
+  CREATE TRIGGER count_review AFTER INSERT ON review_log BEGIN
+    INSERT INTO daily_activity VALUES (NEW.local_date, NEW.kind, 1, NEW.prev_status = 'new')
+    ON CONFLICT DO UPDATE SET reviews = reviews + 1, new_cards = new_cards + excluded.new_cards;
+  END;
+
+  CREATE TRIGGER uncount_review AFTER DELETE ON review_log BEGIN
+    UPDATE daily_activity
+    SET reviews = reviews - 1, new_cards = new_cards - (OLD.prev_status = 'new')
+    WHERE local_date = OLD.local_date AND kind = OLD.kind;
+  END;
+
+  ALTER TABLE session RENAME COLUMN words TO cards;
+  UPDATE session SET
+    scope_id = scope_id || coalesce('.' || (scope ->> 'level'), ''),
+    cards = (
+      SELECT json_group_array(json_array(value ->> 0, 'meaning', value ->> 1) ORDER BY key)
+      FROM json_each(cards));
+  ALTER TABLE session DROP COLUMN scope;
+  UPDATE session_step SET step = iif(
+    step ->> 'action' = 'drop',
+    json_object('action', 'drop', 'cards', (
+      SELECT json_group_array(json_array(value, 'meaning')) FROM json_each(step, '$.wordIds'))),
+    json_set(step, '$.kind', 'meaning'));
+
+  CREATE TABLE studied (
+    owner_id TEXT PRIMARY KEY,
+    studied_at INTEGER NOT NULL
+  ) WITHOUT ROWID;
+  INSERT INTO studied SELECT id, last_studied_at FROM topic WHERE last_studied_at IS NOT NULL;
+  ALTER TABLE topic DROP COLUMN last_studied_at;
+
+  CREATE TABLE practised (
+    word_id TEXT NOT NULL REFERENCES word (id) ON DELETE CASCADE,
+    scope_id TEXT NOT NULL,
+    PRIMARY KEY (word_id, scope_id)
+  ) WITHOUT ROWID;
+
+  ALTER TABLE settings ADD COLUMN active_kinds TEXT NOT NULL DEFAULT '["meaning"]';
+  ALTER TABLE settings ADD COLUMN recall_offered INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE settings ADD COLUMN practice_direction TEXT NOT NULL DEFAULT 'forward';
+  ALTER TABLE settings ADD COLUMN drill TEXT NOT NULL
+    DEFAULT '{"tenses":["presente"],"irregularOnly":false,"metOnly":false}';
+  ALTER TABLE settings ADD COLUMN backed_up_at INTEGER;
+
+  -- Inserting a step here stores its schedule, its log and its place in a session
+  -- in one statement, so that a rating is a single trip to the database.
+  CREATE VIEW card_change (step, local_date, session_id, cards_left) AS
+    SELECT NULL, NULL, NULL, NULL WHERE false;
+
+  CREATE TRIGGER change_card INSTEAD OF INSERT ON card_change BEGIN
+    INSERT OR REPLACE INTO progress
+      SELECT NEW.step ->> 'wordId', NEW.step ->> 'kind', p ->> 'status', p ->> 'ease',
+        p ->> 'intervalDays', p ->> 'reps', p ->> 'lapses', p ->> 'dueAt', p ->> 'lastReviewedAt',
+        p ->> 'manualStatus', p ->> 'reviewCount', p ->> 'revision', p ->> 'missedSlot'
+      FROM (SELECT NEW.step ->> 'after' AS p) WHERE p IS NOT NULL;
+    INSERT INTO review_log
+      SELECT NEW.step ->> 'logId', NEW.step ->> 'wordId', NEW.step ->> 'action',
+        NEW.step ->> '$.after.lastReviewedAt', NEW.local_date,
+        NEW.step ->> '$.before.status', NEW.step ->> '$.after.status', NEW.step ->> 'kind'
+      WHERE NEW.step ->> 'logId' IS NOT NULL;
+    INSERT INTO session_step (session_id, local_date, cards_left, step)
+      SELECT NEW.session_id, NEW.local_date, NEW.cards_left, NEW.step
+      WHERE NEW.session_id IS NOT NULL;
+  END;
+  `,
 ];

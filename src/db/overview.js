@@ -1,62 +1,73 @@
 // The figures on Home, Topics, Stats and the summary.
-import {MINUTE, startOfDay} from '../domain/days';
-import {positionOf} from '../domain/session';
-import {selectAllowance} from './candidates';
+import {allowancesOf, withinAllowance} from '../domain/allowance';
+import {MINUTE} from '../domain/days';
 import {read} from './connection';
-import {selectUnfinished} from './unfinished';
+import {
+  ACTIVE_KINDS,
+  DUE_CARDS,
+  INTAKE,
+  dayParams,
+  isMisdated,
+  readyCards,
+} from './due';
+import {OPEN_SCOPE_IDS} from './sessions';
 import {WORD, WORDS_WITH_PROGRESS, flatten} from './words';
 
 const FAVOURITES_SHOWN = 20;
 
-const SELECT_COUNTS = `
-  SELECT json_object(
-    'learning', (SELECT count(*) FROM progress WHERE status = 'learning'),
-    'mastered', (SELECT count(*) FROM progress WHERE status = 'mastered'),
-    'due', (SELECT count(*) FROM progress WHERE due_at <= ?1),
-    'nextDueAt', (SELECT min(due_at) FROM progress WHERE due_at > ?1),
-    'laterToday', (SELECT count(*) FROM progress WHERE due_at > ?1 AND due_at < ?2),
-    'lastDueToday', (SELECT max(due_at) FROM progress WHERE due_at > ?1 AND due_at < ?2),
-    'tomorrow', (SELECT count(*) FROM progress WHERE due_at >= ?2 AND due_at < ?3))`;
+const countWords = status =>
+  `(SELECT count(*) FROM progress WHERE kind = 'meaning' AND status = '${status}')`;
 
-const selectCounts = (db, now) =>
-  db.json(SELECT_COUNTS, now, startOfDay(now, 1), startOfDay(now, 2));
+const COMING = `FROM progress p INDEXED BY progress_by_due
+  WHERE due_at > $now AND +kind IN (${ACTIVE_KINDS}) AND NOT ${isMisdated('p')}`;
 
-const SELECT_HOME = `
+const SELECT_TODAY = `
   SELECT json_object(
+    'counts', json_object(
+      'learning', ${countWords('learning')},
+      'mastered', ${countWords('mastered')},
+      'due', (SELECT count(*) FROM (${DUE_CARDS})),
+      'nextDueAt', (SELECT due_at ${COMING} ORDER BY due_at LIMIT 1),
+      'laterToday', (SELECT count(*) ${COMING} AND due_at < $dayEnd),
+      'lastDueToday', (SELECT max(due_at) ${COMING} AND due_at < $dayEnd),
+      'tomorrow', (SELECT count(*) ${COMING} AND due_at >= $dayEnd AND due_at < $nextDayEnd)),
+    'ready', (${readyCards()}),
+    'intake', (${INTAKE}),
+    'openScopeIds', (${OPEN_SCOPE_IDS}),
+    'recentIds', (SELECT json_group_array(owner_id ORDER BY studied_at DESC) FROM studied),
     'favourites', (
-      SELECT json_group_array(${WORD} ORDER BY p.favorite_order DESC) FROM ${WORDS_WITH_PROGRESS}
-      WHERE w.id IN (SELECT word_id FROM progress WHERE favorite ORDER BY favorite_order DESC LIMIT ${FAVOURITES_SHOWN})),
-    'favouriteCount', (SELECT count(*) FROM progress WHERE favorite),
-    'recentTopicIds', (
-      SELECT json_group_array(id ORDER BY last_studied_at DESC) FROM topic WHERE last_studied_at IS NOT NULL))`;
+      SELECT json_group_array(${WORD} ORDER BY f.position DESC) FROM ${WORDS_WITH_PROGRESS}
+      JOIN (SELECT * FROM favorite ORDER BY position DESC LIMIT ${FAVOURITES_SHOWN}) f ON f.word_id = w.id),
+    'favouriteCount', (SELECT count(*) FROM favorite))`;
 
-export const loadHome = now =>
+/** Where the learner stands. `counts.due` is all that Review now holds, new recall cards too. */
+export const loadToday = now =>
   read(async db => {
-    const home = await db.json(SELECT_HOME);
-    const counts = await selectCounts(db, now);
-    const unfinished = await selectUnfinished(db, now);
+    const {counts, ready, intake, favourites, ...today} = await db.json(
+      SELECT_TODAY,
+      dayParams(now),
+    );
+    const allowances = allowancesOf(intake);
+    const arriving = withinAllowance(Object.values(ready).flat(), allowances);
     return {
-      ...home,
+      ...today,
       now,
       // While cards are coming later today, their countdown changes by the minute.
       staleAt:
         counts.laterToday > 0 ? Math.min(counts.nextDueAt, now + MINUTE) : null,
-      favourites: home.favourites.map(flatten),
-      counts,
-      allowance: await selectAllowance(db, now),
-      unfinished: unfinished && {
-        title: unfinished.scope.title,
-        ...positionOf(unfinished),
-      },
+      counts: {...counts, due: counts.due + arriving.length},
+      allowance: allowances.words,
+      favourites: favourites.map(flatten),
     };
   });
 
 export const loadStats = now =>
   read(async db => {
-    const {learning, mastered} = await selectCounts(db, now);
-    const [words, reviewsByDate] = await db.json(
-      `SELECT json_array((SELECT count(*) FROM word), json_group_object(local_date, reviews))
-       FROM daily_activity WHERE reviews > 0`,
+    const [words, learning, mastered, reviewsByDate] = await db.json(
+      `SELECT json_array((SELECT count(*) FROM word), ${countWords('learning')}, ${countWords('mastered')},
+         json_group_object(local_date, reviews))
+       FROM (SELECT local_date, sum(reviews) AS reviews FROM daily_activity GROUP BY 1)
+       WHERE reviews > 0`,
     );
     return {
       byStatus: {new: words - learning - mastered, learning, mastered},
@@ -74,11 +85,32 @@ export const loadTopicTotals = (level, now) =>
            'count', count(*),
            'mastered', count(*) FILTER (WHERE p.status = 'mastered'),
            'learning', count(*) FILTER (WHERE p.status = 'learning'),
-           'due', count(*) FILTER (WHERE p.due_at <= ?2)) AS totals
+           'due', total(due.cards)) AS totals
          FROM ${WORDS_WITH_PROGRESS}
-         WHERE w.topic_id IS NOT NULL AND (?1 IS NULL OR w.level = ?1)
+           LEFT JOIN (SELECT word_id, count(*) AS cards FROM (${DUE_CARDS}) GROUP BY 1) due ON due.word_id = w.id
+         WHERE w.topic_id IS NOT NULL AND ($level IS NULL OR w.level = $level)
          GROUP BY w.topic_id)`,
-      level,
-      now,
+      {...dayParams(now), $level: level},
+    ),
+  );
+
+/** {learning, mastered, due} for each kind of card that has begun. */
+export const loadKindTotals = now =>
+  read(db =>
+    db.json(
+      `SELECT json_group_object(kind, json_object('learning', learning, 'mastered', mastered, 'due', coalesce(due, 0)))
+       FROM (SELECT kind, total(status = 'learning') AS learning, total(status = 'mastered') AS mastered
+             FROM progress WHERE status <> 'new' GROUP BY kind)
+         LEFT JOIN (SELECT kind, count(*) AS due FROM (${DUE_CARDS}) GROUP BY kind) USING (kind)`,
+      dayParams(now),
+    ),
+  );
+
+/** Whether any word's meaning has reached an interval of `days`. */
+export const loadHasInterval = days =>
+  read(db =>
+    db.json(
+      "SELECT EXISTS (SELECT 1 FROM progress WHERE kind = 'meaning' AND interval_days >= ?)",
+      days,
     ),
   );

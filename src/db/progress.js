@@ -1,51 +1,71 @@
 import {NEW_PROGRESS, progressAfter} from '../domain/scheduler';
-import {columnOf} from './columns';
-import {write} from './connection';
-import {selectCard} from './words';
+import {objectOf} from './columns';
+import {read, write} from './connection';
+import {isMisdated} from './due';
+import {WORD, WORDS_WITH_PROGRESS, flatten} from './words';
 
-const FIELDS = Object.keys(NEW_PROGRESS);
-const COLUMNS = FIELDS.map(columnOf).join(', ');
-const PLACES = FIELDS.map((_, index) => `?${index + 1}`).join(', ');
-const valuesOf = progress => FIELDS.map(field => progress[field]);
+const SELECT_WORD = `
+  SELECT json_array(${WORD}, w.list_id,
+    coalesce((SELECT name FROM topic WHERE id = w.topic_id), (SELECT name FROM word_list WHERE id = w.list_id)),
+    (SELECT json_group_object(c.kind, ${objectOf('c', Object.keys(NEW_PROGRESS), ['manualStatus'])})
+     FROM progress c WHERE c.word_id = w.id),
+    (SELECT json_group_array(c.kind) FROM progress c WHERE c.word_id = w.id AND ${isMisdated('c')}))
+  FROM ${WORDS_WITH_PROGRESS} WHERE w.id = $id`;
 
-/** Stores a word's schedule and leaves its star alone. */
-export const storeProgress = (db, wordId, progress) =>
+const selectWord = async (db, id, now) => {
+  const row = await db.json(SELECT_WORD, {$id: id, $now: now});
+  if (!row) {
+    return null;
+  }
+  const [word, listId, collection, schedules, misdatedKinds] = row;
+  return {
+    ...flatten(word),
+    listId,
+    collection,
+    schedules: {meaning: NEW_PROGRESS, ...schedules},
+    misdatedKinds,
+  };
+};
+
+/** A word with where it belongs and its `schedules` by kind of card, or null. */
+export const loadWord = (id, now) => read(db => selectWord(db, id, now));
+
+/** `progress` under a name of its own. A count would be given out again after an undo. */
+export const revised = progress => ({
+  ...progress,
+  revision: 1 + Math.floor(Math.random() * 2 ** 30),
+});
+
+/** Stores schedules, each given as {wordId, kind, after}. */
+export const storeProgress = (db, changes) =>
   db.run(
-    `INSERT INTO progress (${COLUMNS}, word_id) VALUES (${PLACES}, ?)
-     ON CONFLICT DO UPDATE SET (${COLUMNS}) = (${PLACES})`,
-    ...valuesOf(progress),
-    wordId,
+    'INSERT INTO card_change (step) SELECT value FROM json_each(?)',
+    JSON.stringify(changes),
   );
 
-/** Marks or resets a word outside a session. */
+/** Marks a word's meaning card outside a session, or resets all its cards. */
 export const changeProgress = (wordId, action, now) =>
   write(async db => {
-    const {progress} = await selectCard(db, wordId);
-    await storeProgress(db, wordId, progressAfter(progress, action, now));
+    const {schedules} = await selectWord(db, wordId, now);
+    const kinds = action === 'reset' ? Object.keys(schedules) : ['meaning'];
+    await storeProgress(
+      db,
+      kinds.map(kind => ({
+        wordId,
+        kind,
+        after: revised(progressAfter(schedules[kind], action, now)),
+      })),
+    );
   });
-
-export const saveFavorite = (wordId, favorite) =>
-  write(db =>
-    db.run(
-      `INSERT INTO progress (word_id, favorite, favorite_order)
-       SELECT ?, ?, coalesce(max(favorite_order), 0) + 1 FROM progress WHERE favorite
-       ON CONFLICT DO UPDATE SET favorite = excluded.favorite, favorite_order = excluded.favorite_order`,
-      wordId,
-      favorite,
-    ),
-  );
 
 /** Clears every schedule and log. Lists, favourites and settings stay. */
 export const resetAllProgress = () =>
-  write(async db => {
-    await db.script(`
+  write(db =>
+    db.script(`
       DELETE FROM session;
       DELETE FROM daily_activity;
       DELETE FROM review_log;
-      DELETE FROM progress WHERE NOT favorite;
-      UPDATE topic SET last_studied_at = NULL`);
-    await db.run(
-      `UPDATE progress SET (${COLUMNS}) = (${PLACES})`,
-      ...valuesOf(NEW_PROGRESS),
-    );
-  });
+      DELETE FROM progress;
+      DELETE FROM practised;
+      DELETE FROM studied`),
+  );

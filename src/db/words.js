@@ -1,57 +1,54 @@
-import {NEW_PROGRESS} from '../domain/scheduler';
-import {objectOf} from './columns';
-import {read} from './connection';
+import {flagOf} from './columns';
+import {read, writeStatement} from './connection';
 
+/** Words `w` with the progress `p` of their meaning cards, which is what a word's status is. */
 export const WORDS_WITH_PROGRESS =
-  'word w LEFT JOIN progress p ON p.word_id = w.id';
+  "word w LEFT JOIN progress p ON p.word_id = w.id AND p.kind = 'meaning'";
 
-const IN_SCOPE = {
-  topic:
-    "w.topic_id = ?1 ->> 'id' AND (?1 ->> 'level' IS NULL OR w.level = ?1 ->> 'level')",
-  list: "w.list_id = ?1 ->> 'id'",
-  due: "p.due_at <= ?1 ->> 'now'",
-  favourites: 'w.id IN (SELECT word_id FROM progress WHERE favorite)',
-  chosen: "w.id IN (SELECT value FROM json_each(?1, '$.wordIds'))",
+const GIVEN_WORDS = 'w.id IN (SELECT value FROM json_each($wordIds))';
+
+/** For each kind of scope, the condition on a word `w`. It takes the parameters of `scopeParams`. */
+export const IN_SCOPE = {
+  due: 'true',
+  topic: 'w.topic_id = $ownerId AND ($level IS NULL OR w.level = $level)',
+  list: 'w.list_id = $ownerId',
+  favourites: 'w.id IN (SELECT word_id FROM favorite)',
+  deck: GIVEN_WORDS,
+  chosen: GIVEN_WORDS,
 };
 
-/** Selects the JSON `item` for each word of a scope, in file order. */
-export const selectInScope = (db, item, scope) =>
-  db.json(
-    `SELECT json_group_array(${item} ORDER BY w.position)
-     FROM ${WORDS_WITH_PROGRESS} WHERE ${IN_SCOPE[scope.kind]}`,
-    JSON.stringify(scope),
-  );
+export const scopeParams = ({id, ownerId, level, wordIds = []}) => ({
+  $scopeId: id ?? null,
+  $ownerId: ownerId ?? null,
+  $level: level ?? null,
+  $wordIds: JSON.stringify(wordIds),
+});
 
 export const WORD = `json_object(
   'id', w.id, 'term', w.term, 'translation', w.translation, 'level', w.level,
   'details', json(w.details), 'status', coalesce(p.status, 'new'),
-  'favorite', json(iif(p.favorite, 'true', 'false')))`;
+  'favorite', ${flagOf('w.id IN (SELECT word_id FROM favorite)')})`;
 
 /** Gives a stored word the shape that it has in the content files. */
 export const flatten = word => Object.assign(word, word.details);
 
-const SELECT_CARD = `
-  SELECT json_array(${WORD}, w.list_id,
-    coalesce((SELECT name FROM topic WHERE id = w.topic_id), (SELECT name FROM word_list WHERE id = w.list_id)),
-    iif(p.word_id IS NULL, NULL, ${objectOf('p', Object.keys(NEW_PROGRESS), ['manualStatus'])}))
-  FROM ${WORDS_WITH_PROGRESS} WHERE w.id = ?`;
-
-/** A word with its progress and where it belongs, or null. */
-export const selectCard = async (db, id) => {
-  const row = id && (await db.json(SELECT_CARD, id));
-  if (!row) {
-    return null;
-  }
-  const [word, listId, collection, progress] = row;
-  return {
-    ...flatten(word),
-    listId,
-    collection,
-    progress: progress ?? NEW_PROGRESS,
-  };
-};
-
-export const loadCard = id => read(db => selectCard(db, id));
-
+/** The words of a scope, in file order. */
 export const loadWords = scope =>
-  read(async db => (await selectInScope(db, WORD, scope)).map(flatten));
+  read(async db => {
+    const words = await db.json(
+      `SELECT json_group_array(${WORD} ORDER BY w.position)
+       FROM ${WORDS_WITH_PROGRESS} WHERE ${IN_SCOPE[scope.kind]}`,
+      scopeParams(scope),
+    );
+    return words.map(flatten);
+  });
+
+export const saveFavorite = (wordId, favorite) =>
+  writeStatement(db =>
+    db.run(
+      favorite
+        ? 'INSERT OR REPLACE INTO favorite SELECT ?, coalesce(max(position), 0) + 1 FROM favorite'
+        : 'DELETE FROM favorite WHERE word_id = ?',
+      wordId,
+    ),
+  );

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import {countOf} from './text';
 
 export const MINUTE = 60 * 1000;
+export const DAY = 24 * 60 * MINUTE;
 
 /** The local calendar date, `offset` days on from a moment or another date. */
 export const localDate = (moment, offset = 0) =>

@@ -18,23 +18,25 @@ export const describeOutlook = (counts, now) => {
     : `Next review ${describeDue(nextDueAt, now)}`;
 };
 
-/** Why a plan has nothing to study, and when it next will. */
-export const describeRest = ({unseenCount, nextDueAt}, now) =>
-  [
-    unseenCount > 0
-      ? 'Nothing is due here, and today’s new words are used up.'
-      : 'Nothing is due here, and you have started every word.',
+/** Why a scope has nothing to study, and when it next will. */
+export const describeRest = ({scope, hasUnseen, nextDueAt}, now) => {
+  const noun = scope.kind === 'deck' ? 'verb' : 'word';
+  return [
+    hasUnseen
+      ? `Nothing is due here, and today’s new ${noun}s are used up.`
+      : `Nothing is due here, and you have started every ${noun}.`,
     nextDueAt === null
-      ? 'More new words tomorrow.'
-      : `The next word is due ${describeDue(nextDueAt, now)}.`,
+      ? `More new ${noun}s tomorrow.`
+      : `The next ${noun} is due ${describeDue(nextDueAt, now)}.`,
   ].join(' ');
+};
 
 /** What starting a plan gives: "This session: 3 due · 20 new". */
-export const describePlan = ({session, dueCount, newCount}) => {
-  if (session.practice) {
-    return session.practice.reason;
+export const describePlan = ({session, dueCount, newCount, rest}) => {
+  if (rest) {
+    return rest.reason;
   }
-  if (session.steps.length > 0) {
+  if (session.savedSteps > 0) {
     const {passed, total} = positionOf(session);
     return `You stopped at ${passed}/${total}`;
   }
@@ -44,6 +46,10 @@ export const describePlan = ({session, dueCount, newCount}) => {
   ];
   return `This session: ${parts.filter(Boolean).join(' · ')}`;
 };
+
+/** How the button that studies differs from Practise. */
+export const describeChoice = studyLabel =>
+  `${studyLabel} plans your reviews. Practise changes nothing.`;
 
 /** "A2 · 24 words". */
 export const describeList = ({level, count}) =>

@@ -1,41 +1,67 @@
-// Chooses the words of a session. A candidate is {id, revision, dueAt, level}, and
-// candidates come in file order. One with no dueAt is new.
+// Chooses the cards of a session. A card is [wordId, kind, revision].
+import {allowancesOf, withinAllowance} from './allowance';
+import {KINDS} from './cards';
+import {localDate, startOfDay} from './days';
+import {keyOf} from './session';
+import {shuffled} from './shuffle';
+import {spaced} from './spacing';
 
-export const LEVELS = ['A1', 'A2', 'B1'];
-
-const NEW_PER_SESSION = 20;
 const PRACTICE_ROUND = 20;
 
-export const remainingAllowance = (dailyNewLimit, startedToday) =>
-  Math.max(0, dailyNewLimit - startedToday);
+/** Longest overdue first, and shuffled within a day so that the order gives no answer away. */
+const inReviewOrder = (due, seed) => {
+  const dayAt = new Map();
+  const days = new Map();
+  for (const [wordId, kind, revision, dueAt] of due) {
+    const day = dayAt.get(dueAt) ?? startOfDay(dueAt);
+    dayAt.set(dueAt, day);
+    if (!days.has(day)) {
+      days.set(day, []);
+    }
+    days.get(day).push([wordId, kind, revision]);
+  }
+  return [...days]
+    .sort(([a], [b]) => a - b)
+    .flatMap(([, cards]) => shuffled(cards, keyOf, seed));
+};
 
-const started = candidates => candidates.filter(({dueAt}) => dueAt !== null);
-
-const newByLevel = candidates =>
-  [...LEVELS, null].flatMap(level =>
-    candidates.filter(word => word.dueAt === null && word.level === level),
+/** All due cards, then the recall cards and the new cards that their allowances let in. */
+export const planStudy = ({due, ready, unseen, intake}, now) => {
+  const seed = localDate(now);
+  const allowances = allowancesOf(intake);
+  const arriving = withinAllowance(Object.values(ready).flat(), allowances);
+  const fresh = withinAllowance(unseen, allowances).filter(
+    ([, kind], index) => index < KINDS[kind].newPerSession,
   );
-
-/** All due words, longest overdue first, then the new words that the allowance lets in. */
-export const planStudy = (candidates, allowance, now) => {
-  const scheduled = started(candidates).sort((a, b) => a.dueAt - b.dueAt);
-  const due = scheduled.filter(({dueAt}) => dueAt <= now);
-  const unseen = newByLevel(candidates);
-  const fresh = unseen.slice(0, Math.min(NEW_PER_SESSION, allowance));
   return {
-    words: [...due, ...fresh],
-    dueCount: due.length,
+    cards: spaced([
+      ...inReviewOrder(due, seed),
+      ...shuffled(arriving, keyOf, seed),
+      ...fresh,
+    ]),
+    dueCount: due.length + arriving.length,
     newCount: fresh.length,
-    unseenCount: unseen.length,
-    nextDueAt: scheduled[due.length]?.dueAt ?? null,
+    hasUnseen: unseen.length > 0,
   };
 };
 
-/** A random draw of the words already met, filled up with the next new ones. */
-export const planPractice = (candidates, random) => {
-  const met = started(candidates)
-    .map(word => ({word, order: random()}))
-    .sort((a, b) => a.order - b.order)
-    .map(({word}) => word);
-  return [...met, ...newByLevel(candidates)].slice(0, PRACTICE_ROUND);
+/**
+ * The next round of a lap through `words`, which are {id, isMet, isPractised} in teaching order:
+ * a draw of those already met, filled up with the next new ones. Once all are done a new lap starts.
+ */
+export const planPractice = (words, seed) => {
+  const startsLap = words.every(word => word.isPractised);
+  const left = words.filter(word => startsLap || !word.isPractised);
+  const byId = word => word.id;
+  const met = left.filter(word => word.isMet);
+  const round = [
+    ...shuffled(met, byId, seed),
+    ...left.filter(word => !word.isMet),
+  ].slice(0, PRACTICE_ROUND);
+  return {
+    round: shuffled(round, byId, seed),
+    startsLap,
+    doneBefore: words.length - left.length,
+    total: words.length,
+  };
 };

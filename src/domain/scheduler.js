@@ -21,9 +21,14 @@ export const NEW_PROGRESS = {
   lastReviewedAt: null,
   manualStatus: false,
   reviewCount: 0,
-  // Counts changes, so that a saved session can tell which words have moved on without it.
+  // Names this state of the card, so that a saved session can tell when it has moved on.
   revision: 0,
+  // On a card that asks one of several forms, the one to ask again.
+  missedSlot: null,
 };
+
+/** A card is new until its first rating or mark, and again after a reset. */
+export const isNew = ({dueAt}) => dueAt === null;
 
 // Factors are whole hundredths, because in floats 30 × 2.05 rounds to 61.
 const inHundredths = ease => Math.round(ease * 100);
@@ -49,7 +54,15 @@ export const intervalLabel = (progress, rating) =>
     ? `${AGAIN_MINUTES} min`
     : countOf(intervalAfter(progress, rating), 'day');
 
-const rate = (progress, rating, now) => {
+// A missed form is asked until it has been right on a later day than it was missed.
+const slotToAskAgain = ({reps, missedSlot}, rating, slot) => {
+  if (rating === 'again' || rating === 'hard') {
+    return slot;
+  }
+  return reps === 0 ? missedSlot : null;
+};
+
+const rate = (progress, rating, now, slot = null) => {
   const missed = rating === 'again';
   const intervalDays = intervalAfter(progress, rating);
   const ease = inHundredths(progress.ease) + EASE_STEP[rating];
@@ -65,6 +78,7 @@ const rate = (progress, rating, now) => {
     lastReviewedAt: now,
     manualStatus: false,
     reviewCount: progress.reviewCount + 1,
+    missedSlot: slotToAskAgain(progress, rating, slot),
   };
 };
 
@@ -90,11 +104,10 @@ const UNRATED_CHANGES = {
   reset: () => NEW_PROGRESS,
 };
 
-/** A word's progress after a rating, `markMastered`, `markLearning` or `reset`. */
-export const progressAfter = (progress, action, now) => ({
+/** A card's progress after a rating of its `slot`, `markMastered`, `markLearning` or `reset`. */
+export const progressAfter = (progress, action, now, slot) => ({
   ...progress,
   ...(isRating(action)
-    ? rate(progress, action, now)
+    ? rate(progress, action, now, slot)
     : UNRATED_CHANGES[action](progress, now)),
-  revision: progress.revision + 1,
 });

@@ -1,19 +1,13 @@
-import {perfectsOf, spokenForm} from './conjugation';
+import {formsOf} from './grammar';
 import {foldForSearch, searchKey} from './text';
-import {formsOf} from './words';
-
-// "sono andato/a" is typed as "sono andato" or "sono andata".
-const typedPerfects = verb =>
-  perfectsOf(verb)
-    .flatMap(({rows}) => rows)
-    .flatMap(({form}) => [spokenForm(form), form.replace(/.\//, '')]);
+import {frontOf} from './words';
 
 // Each form and sense has a line of its own, so that a whole one can be told from a part.
 const linesOf = word => {
   const senses = word.translation.split(/[,;] /);
   const lines = [
-    ...formsOf(word),
-    ...(word.present ? typedPerfects(word) : []),
+    frontOf(word),
+    ...formsOf(word).map(form => form.text),
     ...senses,
     ...senses.map(sense => sense.replace(/^to /, '')),
     word.translation,

@@ -1,103 +1,126 @@
-// A session is its planned `words`, as [id, revision] pairs, and the `steps` taken since.
-// The queue and the counts follow from those, so undo only has to remove the last step.
-// A step is {action, wordId, before, after}, or {action: 'drop', wordIds}.
-import {RATINGS, isRating} from './scheduler';
+// A session is its planned `cards`, as [wordId, kind, revision], and the `steps` taken since.
+// Its `queue` and how many have `passed` follow from those, so undo only has to remove a step.
+// A step is an answer, {action, wordId, kind, slot, before, after, logId}, or it brings the
+// session up to date: {action: 'drop' | 'add', cards}.
+import {allowancesOf, withinAllowance} from './allowance';
 
 const CARDS_BEFORE_AGAIN = 3;
 const CARDS_BETWEEN_BREAKS = 20;
 
-/** The ids still to be shown, the current card first. */
-export const queueOf = ({words, steps}) => {
-  // Reversed, so that each step works at the cheap end of the array.
-  let stack = words.map(([id]) => id).reverse();
-  for (const step of steps) {
-    if (step.action === 'drop') {
-      const dropped = new Set(step.wordIds);
-      stack = stack.filter(id => !dropped.has(id));
-    } else {
-      const id = stack.pop();
-      if (step.action === 'again') {
-        stack.splice(Math.max(0, stack.length - CARDS_BEFORE_AGAIN), 0, id);
-      }
-    }
+export const keyOf = ([wordId, kind]) => `${wordId} ${kind}`;
+
+export const isAnswer = step => !step.cards;
+
+const passes = step => isAnswer(step) && step.action !== 'again';
+
+/** Changes `queue` in place. */
+const advance = (queue, {action, cards}) => {
+  if (action === 'add') {
+    return queue.concat(cards);
   }
-  return stack.reverse();
+  if (action === 'drop') {
+    const dropped = new Set(cards.map(keyOf));
+    return queue.filter(card => !dropped.has(keyOf(card)));
+  }
+  const card = queue.shift();
+  if (action === 'again') {
+    queue.splice(CARDS_BEFORE_AGAIN, 0, card);
+  }
+  return queue;
 };
 
-const passes = step => step.action !== 'again' && step.action !== 'drop';
+const withSteps = (session, steps) => ({
+  ...session,
+  steps: [...session.steps, ...steps],
+  queue: steps.reduce(advance, [...session.queue]),
+  passed: session.passed + steps.filter(passes).length,
+});
+
+export const withStep = (session, step) => withSteps(session, [step]);
+
+/** A session from its plan and the steps that are stored. */
+export const sessionOf = ({steps = [], ...plan}) =>
+  withSteps(
+    {
+      ...plan,
+      steps: [],
+      savedSteps: steps.length,
+      queue: plan.cards,
+      passed: 0,
+    },
+    steps,
+  );
 
 /** The n and N of n/N. */
-export const positionOf = session => {
-  const passed = session.steps.filter(passes).length;
-  return {passed, total: passed + queueOf(session).length};
-};
-
-export const withStep = (session, step) => ({
-  ...session,
-  steps: [...session.steps, step],
+export const positionOf = ({passed, queue}) => ({
+  passed,
+  total: passed + queue.length,
 });
 
-export const withoutLastStep = session => ({
-  ...session,
-  steps: session.steps.slice(0, -1),
-});
+const lastChange = steps => steps.findLast(step => step.action !== 'add');
 
 /** Undo stops at a drop: steps before it could overwrite what happened elsewhere. */
-export const canUndo = ({steps}) =>
-  steps.length > 0 && steps.at(-1).action !== 'drop';
+export const canUndo = ({steps}) => Boolean(lastChange(steps)?.wordId);
 
-/** True just after every 20th word, while at least half as many again remain. */
-export const offersBreak = (session, {passed, total}) =>
-  passed > 0 &&
-  passed % CARDS_BETWEEN_BREAKS === 0 &&
-  passes(session.steps.at(-1)) &&
-  total - passed >= CARDS_BETWEEN_BREAKS / 2;
-
-/**
- * The step that brings a saved session up to date, or null. It drops words that were deleted
- * or changed elsewhere, and new words that today's allowance no longer covers.
- * `current` maps the id of each word that still exists to {revision, dueAt}.
- */
-export const catchUpStep = (session, current, allowance) => {
-  const expected = new Map(session.words);
-  for (const step of session.steps) {
-    if (step.action === 'drop') {
-      step.wordIds.forEach(id => expected.delete(id));
-    } else {
-      expected.set(step.wordId, step.after.revision);
-    }
-  }
-  const isUntouched = id => current.get(id)?.revision === expected.get(id);
-  const overAllowance = queueOf(session)
-    .filter(id => isUntouched(id) && current.get(id).dueAt === null)
-    .slice(allowance);
-  const wordIds = [...expected.keys()]
-    .filter(id => !isUntouched(id))
-    .concat(overAllowance);
-  return wordIds.length > 0 ? {action: 'drop', wordIds} : null;
+/** The last `answer`, and the `session` as it was before. */
+export const undone = session => {
+  const answer = lastChange(session.steps);
+  const steps = session.steps.slice(0, session.steps.lastIndexOf(answer));
+  return {answer, session: sessionOf({...session, steps})};
 };
 
-export const summaryOf = ({steps}) => {
-  const counts = Object.fromEntries(RATINGS.map(rating => [rating, 0]));
-  const missed = new Set();
-  const statusAtStart = new Map();
-  const statusAtEnd = new Map();
-  for (const {action, wordId, before, after} of steps) {
-    if (isRating(action)) {
-      counts[action] += 1;
-    }
-    if (action === 'again') {
-      missed.add(wordId);
-    }
-    if (after) {
-      statusAtStart.set(wordId, statusAtStart.get(wordId) ?? before.status);
-      statusAtEnd.set(wordId, after.status);
+/** True just after every 20th card, while at least half as many again remain. */
+export const offersBreak = ({passed, queue, steps}) =>
+  passed > 0 &&
+  passed % CARDS_BETWEEN_BREAKS === 0 &&
+  passes(steps.at(-1)) &&
+  queue.length >= CARDS_BETWEEN_BREAKS / 2;
+
+/** Every card that the session holds, passed or not, with the revision at which it left it. */
+export const heldCards = ({cards, steps}) => {
+  const held = new Map();
+  const hold = card => held.set(keyOf(card), card);
+  cards.forEach(hold);
+  for (const step of steps) {
+    if (isAnswer(step)) {
+      hold([step.wordId, step.kind, step.after.revision]);
+    } else {
+      step.cards.forEach(
+        step.action === 'add' ? hold : card => held.delete(keyOf(card)),
+      );
     }
   }
-  const mastered = [...statusAtEnd.keys()].filter(
-    id =>
-      statusAtEnd.get(id) === 'mastered' &&
-      statusAtStart.get(id) !== 'mastered',
+  return [...held.values()];
+};
+
+const withCards = (session, action, cards) =>
+  cards.length > 0 ? withStep(session, {action, cards}) : session;
+
+/**
+ * Drops the cards that were deleted, turned off or changed elsewhere, and the new ones that today's
+ * allowances no longer cover. `states` holds [revision, isNew] or null for each of `held`.
+ */
+export const caughtUp = (session, held, {states, intake}) => {
+  const isUntouched = (card, index) => states[index]?.[0] === card[2];
+  const stillNew = new Set(
+    held
+      .filter((card, index) => isUntouched(card, index) && states[index][1])
+      .map(keyOf),
   );
-  return {counts, missed: [...missed], mastered};
+  const waiting = session.queue.filter(card => stillNew.has(keyOf(card)));
+  const allowed = withinAllowance(waiting, allowancesOf(intake));
+  return withCards(session, 'drop', [
+    ...held.filter((card, index) => !isUntouched(card, index)),
+    ...waiting.filter(card => !allowed.includes(card)),
+  ]);
+};
+
+/** Adds those of `cards` that are not in the queue. */
+export const toppedUp = (session, cards) => {
+  const queued = new Set(session.queue.map(keyOf));
+  return withCards(
+    session,
+    'add',
+    cards.filter(card => !queued.has(keyOf(card))),
+  );
 };

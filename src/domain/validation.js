@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {LEVELS} from './planning';
+import {LEVELS} from './words';
 import {cleanText, termKey} from './text';
 
 const DUPLICATE_TERM = 'Already in this list';

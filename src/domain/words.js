@@ -1,3 +1,5 @@
+export const LEVELS = ['A1', 'A2', 'B1'];
+
 /** The word as it is shown and spoken: a noun comes with its article. */
 export const frontOf = ({article, term}) => {
   if (!article) {
@@ -8,8 +10,8 @@ export const frontOf = ({article, term}) => {
 
 const PLURAL_ARTICLES = ['i', 'gli', 'le'];
 
-/** "masculine noun", "feminine plural noun", "verb". Own words have no kind. */
-export const kindOf = ({pos, gender, article}) =>
+/** "masculine noun", "feminine plural noun", "verb". Own words have no class. */
+export const wordClassOf = ({pos, gender, article}) =>
   [
     {m: 'masculine', f: 'feminine'}[gender],
     PLURAL_ARTICLES.includes(article) && 'plural',
@@ -18,15 +20,4 @@ export const kindOf = ({pos, gender, article}) =>
     .filter(Boolean)
     .join(' ');
 
-/** Every spelling under which a word can turn up in a sentence. */
-export const formsOf = word =>
-  [
-    word.term,
-    frontOf(word),
-    word.plural,
-    word.feminine,
-    ...(word.present ?? []),
-    ...(word.participle
-      ? [...'oaie'].map(ending => word.participle.slice(0, -1) + ending)
-      : []),
-  ].filter(Boolean);
+export const isVerb = word => word.pos === 'verb';

@@ -2,11 +2,17 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {useColors} from '../theme';
-import DoubleTapShield, {raiseShield} from './DoubleTapShield';
-import {PUSHED_SCREENS} from './screens';
+import Later from './Later';
 import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
+
+// iOS would take a swipe for Good as a swipe to go back.
+const STUDY = {
+  gestureEnabled: false,
+  animation: 'fade',
+  animationDuration: 150,
+};
 
 const Navigation = () => {
   const colors = useColors();
@@ -26,19 +32,22 @@ const Navigation = () => {
     [colors],
   );
   return (
-    <DoubleTapShield>
-      <NavigationContainer
-        onStateChange={raiseShield}
-        theme={theme}
-        documentTitle={{enabled: false}}>
-        <Stack.Navigator screenOptions={{headerShown: false}}>
-          <Stack.Screen name="Tabs" component={Tabs} />
-          {PUSHED_SCREENS.map(({name, ...screen}) => (
-            <Stack.Screen key={name} name={name} {...screen} />
-          ))}
-        </Stack.Navigator>
-      </NavigationContainer>
-    </DoubleTapShield>
+    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="TopicDetail" component={Later} />
+        <Stack.Screen name="Study" component={Later} options={STUDY} />
+        <Stack.Screen name="WordDetail" component={Later} />
+        <Stack.Screen name="Conjugate" component={Later} />
+        <Stack.Screen name="Drill" component={Later} />
+        <Stack.Screen name="TenseGuide" component={Later} />
+        <Stack.Screen name="ListEditor" component={Later} />
+        <Stack.Screen name="ListForm" component={Later} />
+        <Stack.Screen name="WordForm" component={Later} />
+        <Stack.Screen name="Import" component={Later} />
+        <Stack.Screen name="Catalog" component={Later} />
+      </Stack.Navigator>
+    </NavigationContainer>
   );
 };
 

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
+import DoubleTapShield from '../components/ui/DoubleTapShield';
 import Toast from '../components/ui/Toast';
 import {applyAppearance} from '../services/appearance';
 import {reportCrash, setCrashReporting} from '../services/crashReports';
@@ -8,8 +9,8 @@ import {useSettingsStore} from '../store/settingsStore';
 import {watchVoice} from '../store/voiceStore';
 import {useColors} from '../theme';
 import CrashScreen from './CrashScreen';
+import {warmUpStudy} from './Later';
 import Navigation from './Navigation';
-import {warmUpStudy} from './screens';
 
 /** The app once its database is open: the screens, and the services that follow the settings. */
 const OpenApp = () => {
@@ -31,6 +32,7 @@ const OpenApp = () => {
     <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash}>
       <Navigation />
       <Toast />
+      <DoubleTapShield />
     </ErrorBoundary>
   );
 };

@@ -3,8 +3,9 @@ import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {enableScreens, screensEnabled} from 'react-native-screens';
 import Icon from '../components/ui/Icon';
-import {FONTS, useColors} from '../theme';
-import {TABS} from './screens';
+import {HomeScreen} from '../features/home';
+import {TYPE, useColors} from '../theme';
+import Later from './Later';
 
 // Off by default on the web, where the other tabs would stay within the keyboard's reach.
 if (!screensEnabled()) {
@@ -15,16 +16,18 @@ const Tab = createBottomTabNavigator();
 
 const BAR_HEIGHT = 58;
 
-const optionsOf = ({name, icon}) => ({
-  tabBarButtonTestID: `tab-${name.toLowerCase()}`,
-  tabBarAccessibilityLabel: name,
-  tabBarIcon: ({focused}) => (
-    <Icon
-      name={focused ? icon : `${icon}-outline`}
-      tone={focused ? 'link' : 'muted'}
-    />
-  ),
-});
+const optionsOf =
+  icon =>
+  ({route: {name}}) => ({
+    tabBarButtonTestID: `tab-${name.toLowerCase()}`,
+    tabBarAccessibilityLabel: name,
+    tabBarIcon: ({focused}) => (
+      <Icon
+        name={focused ? icon : `${icon}-outline`}
+        tone={focused ? 'link' : 'muted'}
+      />
+    ),
+  });
 
 const Tabs = () => {
   const colors = useColors();
@@ -38,20 +41,33 @@ const Tabs = () => {
         tabBarLabelStyle: styles.label,
         tabBarStyle: {height: BAR_HEIGHT + bottom},
       }}>
-      {TABS.map(tab => (
-        <Tab.Screen
-          key={tab.name}
-          name={tab.name}
-          component={tab.component}
-          options={optionsOf(tab)}
-        />
-      ))}
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={optionsOf('home')}
+      />
+      <Tab.Screen name="Topics" component={Later} options={optionsOf('grid')} />
+      <Tab.Screen
+        name="Lists"
+        component={Later}
+        options={optionsOf('albums')}
+      />
+      <Tab.Screen
+        name="Stats"
+        component={Later}
+        options={optionsOf('bar-chart')}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={Later}
+        options={optionsOf('settings')}
+      />
     </Tab.Navigator>
   );
 };
 
 const styles = StyleSheet.create({
-  label: {fontFamily: FONTS.bold, fontWeight: 'normal', fontSize: 13},
+  label: {...TYPE.tab, fontWeight: 'normal'},
 });
 
 export default Tabs;

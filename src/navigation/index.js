@@ -1,2 +1,3 @@
 export {default as OpenApp} from './OpenApp';
 export {default as StorageProblem} from './StorageProblem';
+export {default as Upgrading} from './Upgrading';

@@ -1,9 +1,11 @@
 import {create} from 'zustand';
+import {CONTENT_VERSION} from '../content';
 import {NewerDatabaseError, openDatabase} from '../db/connection';
-import {syncContent} from '../db/content';
-import {loadHome} from '../db/overview';
+import {storeContent} from '../db/content';
 import {isHeldByAnotherTab, keepStorage} from '../services/storageAccess';
+import {runQuery} from './queries';
 import {useSettingsStore} from './settingsStore';
+import {loadHome} from './unfinished';
 
 const asProblem = async error => {
   if (error instanceof NewerDatabaseError) {
@@ -12,21 +14,34 @@ const asProblem = async error => {
   return {problem: (await isHeldByAnotherTab(error)) ? 'otherTab' : 'unopened'};
 };
 
-const open = async () => {
-  await openDatabase();
+const open = async onUpgrade => {
+  await openDatabase(onUpgrade);
   await useSettingsStore.getState().load();
-  const home = await loadHome(Date.now());
+  // Home's first frame has its counts.
+  const {error} = await runQuery(loadHome);
+  if (error) {
+    throw error;
+  }
   keepStorage();
-  return {home};
+};
+
+const syncContent = async now => {
+  if (useSettingsStore.getState().contentVersion !== CONTENT_VERSION) {
+    await storeContent(now);
+  }
 };
 
 export const useLaunchStore = create(set => ({
   ready: false,
-  /** Home's data at launch, so that the first frame has its counts. */
-  home: null,
+  /** Whether stored data is being brought up to this release's format. */
+  upgrading: false,
   problem: null,
 
-  launch: async () => set({...(await open().catch(asProblem)), ready: true}),
+  launch: async () =>
+    set({
+      ...(await open(() => set({upgrading: true})).catch(asProblem)),
+      ready: true,
+    }),
 
   /** The built-in words can wait until Home shows. Later reads queue behind them. */
   updateContent: () =>

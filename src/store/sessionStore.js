@@ -1,93 +1,195 @@
-import {create} from 'zustand';
-import {loadCurrentCard, saveAnswer, saveUndo} from '../db/sessions';
-import {canUndo, withStep, withoutLastStep} from '../domain/session';
+import {createContext, useContext} from 'react';
+import {createStore, useStore} from 'zustand';
+import {onCommit} from '../db/connection';
+import {loadWord} from '../db/progress';
+import {canUndo, undone, withStep} from '../domain/session';
+import {verdictOf} from '../domain/typing/verdict';
 import {tapFor} from '../services/haptics';
+import {currentCardOf, modeOf} from './sessionModes';
+import {useSettingsStore} from './settingsStore';
 
 // Buttons that have just appeared under a finger wait this long, so a double tap acts once.
 const SETTLE_MS = 200;
 
-export const useSessionStore = create((set, get) => {
-  let settleTimer;
-  let saving = null;
+const UNANSWERED = {flipped: false, typed: '', verdict: null};
 
-  const show = view => {
-    clearTimeout(settleTimer);
-    settleTimer = setTimeout(() => set({settled: true}), SETTLE_MS);
-    set({
-      flipped: false,
-      stopped: false,
-      failed: false,
-      ...view,
-      settled: false,
-    });
-  };
+const viewOf = plan => ({session: plan.session, card: currentCardOf(plan)});
 
-  /** Shows the next card only once `save` has put the change on disk. */
-  const advance = async save => {
-    const {session} = get();
-    if (saving === session) {
-      return;
-    }
-    saving = session;
-    clearTimeout(settleTimer);
-    set({settled: false});
-    const next = await save().catch(() => null);
-    if (get().session === session) {
-      saving = null;
-      next ? show(next) : set({failed: true, settled: true});
-    }
-  };
+const isSameCard = (a, b) => a?.word.id === b?.word.id && a?.kind === b?.kind;
 
-  return {
-    session: null,
-    card: null,
-    /** Which way a practice round asks: 'forward', 'reverse' or 'forms'. */
-    mode: 'forward',
-    flipped: false,
-    settled: false,
-    stopped: false,
-    failed: false,
+/** The state of one Study screen, starting from a plan. */
+export const createSessionStore = (firstPlan, firstFlipped = false) =>
+  createStore((set, get) => {
+    let settleTimer;
+    let changes = Promise.resolve();
+    let isSaving = false;
+    let upcoming = {};
 
-    begin: ({session, card}, flipped = false) => {
-      saving = null;
-      show({session, card, flipped, mode: 'forward'});
-    },
+    // Answers, undos and refreshes each start from what the one before left.
+    const inTurn = job =>
+      (changes = changes
+        .then(job)
+        .catch(failure => set({failure, settled: true})));
 
-    flip: () => {
-      const {card, flipped, stopped} = get();
-      if (card && !flipped && !stopped) {
-        show({flipped: true});
+    const settleSoon = () => {
+      clearTimeout(settleTimer);
+      settleTimer = setTimeout(() => {
+        set({settled: true});
+        readAhead();
+      }, SETTLE_MS);
+    };
+
+    const show = view => {
+      settleSoon();
+      set({stopped: false, failure: null, ...view, settled: false});
+    };
+
+    // The next card is read while the learner thinks, so that a rating waits for its write alone.
+    const readAhead = () => {
+      const [current, next] = get().session.queue;
+      if (next && next[0] !== current[0] && next !== upcoming.entry) {
+        const word = loadWord(next[0], Date.now()).catch(() => null);
+        upcoming = {entry: next, word};
       }
-    },
+    };
 
-    /** Takes a mark, which needs no flip, or a rating. */
-    answer: action =>
-      advance(() => {
+    /** The view of a session's current card, passing over any whose word is gone. */
+    const loadView = async session => {
+      const [entry] = session.queue;
+      const {entry: readEntry, word: readWord} = upcoming;
+      upcoming = {};
+      if (!entry) {
+        return {session, card: null};
+      }
+      const word =
+        (entry === readEntry && (await readWord)) ||
+        (await loadWord(entry[0], Date.now()));
+      return word
+        ? viewOf({session, word})
+        : loadView(withStep(session, {action: 'drop', cards: [entry]}));
+    };
+
+    /** Shows the next card only once `save` has put the change on disk. */
+    const advance = async save => {
+      if (isSaving) {
+        return;
+      }
+      isSaving = true;
+      await inTurn(async () => {
+        const session = await save(get());
+        // The change is on disk now, so the card must go even if the next cannot be read.
+        const view = await loadView(session).catch(failure => ({
+          session,
+          card: null,
+          failure,
+        }));
+        show({...UNANSWERED, rest: null, ...view});
+      });
+      isSaving = false;
+    };
+
+    /** Takes in a change made elsewhere, and stays on the same card if it is still there. */
+    const refresh = () =>
+      inTurn(async () => {
         const {session, card} = get();
-        tapFor(action);
-        return session.practice
-          ? loadCurrentCard(withStep(session, {action, wordId: card.id}))
-          : saveAnswer(session, card, action, Date.now());
-      }),
-
-    rate: async rating => {
-      if (get().flipped) {
-        await get().answer(rating);
-      }
-    },
-
-    undo: async () => {
-      const {session} = get();
-      if (canUndo(session)) {
-        await advance(() =>
-          session.practice
-            ? loadCurrentCard(withoutLastStep(session))
-            : saveUndo(session),
+        upcoming = {};
+        const view = await loadView(
+          await modeOf(session).catchUp(session, Date.now()),
         );
-      }
-    },
+        if (get().session !== session) {
+          return;
+        }
+        if (isSameCard(view.card, card)) {
+          // A corrected word can change the verdict.
+          const {typed, verdict} = get();
+          set({...view, verdict: verdict && verdictOf(typed, view.card)});
+        } else {
+          show({...UNANSWERED, stopped: get().stopped, ...view});
+        }
+      });
 
-    setMode: mode => show({mode}),
-    setStopped: stopped => show({stopped}),
-  };
-});
+    return {
+      ...viewOf(firstPlan),
+      ...UNANSWERED,
+      flipped: firstFlipped,
+      /** Why this is practice, where the learner asked to study. */
+      rest: firstPlan.rest,
+      /** Whether the learner typed the last answer that could be typed. */
+      isTypist: false,
+      settled: false,
+      stopped: false,
+      failure: null,
+
+      /** Runs the session until the returned function is called. */
+      watch: () => {
+        settleSoon();
+        const stopListening = onCommit(
+          author => author !== get().session.id && refresh(),
+        );
+        const stopFollowing = useSettingsStore.subscribe(
+          (now, before) =>
+            now.practiceDirection !== before.practiceDirection && refresh(),
+        );
+        return () => {
+          clearTimeout(settleTimer);
+          stopListening();
+          stopFollowing();
+        };
+      },
+
+      begin: plan => show({...UNANSWERED, rest: plan.rest, ...viewOf(plan)}),
+
+      type: typed => get().flipped || set({typed}),
+
+      flip: () => {
+        const {card, flipped, stopped, typed} = get();
+        if (card && !flipped && !stopped) {
+          const verdict = card.question.typed ? verdictOf(typed, card) : null;
+          show({
+            flipped: true,
+            verdict,
+            ...(card.question.typed && {isTypist: verdict !== null}),
+          });
+        }
+      },
+
+      /** Takes a mark, which needs no flip, or a rating. */
+      answer: action =>
+        advance(({session, card}) => {
+          tapFor(action);
+          return modeOf(session).answer(session, card, action, Date.now());
+        }),
+
+      rate: async rating => {
+        const {flipped, card, answer} = get();
+        if (flipped && card.ratings.some(each => each.rating === rating)) {
+          await answer(rating);
+        }
+      },
+
+      /** Checks what was typed, and then takes the rating that the verdict points to. */
+      submit: () => {
+        const {flipped, verdict, flip, rate} = get();
+        return flipped ? rate(verdict?.rating) : flip();
+      },
+
+      undo: async () => {
+        if (canUndo(get().session)) {
+          await advance(async ({session: current}) => {
+            const {session, answer} = undone(current);
+            await modeOf(session).undo(session, answer);
+            upcoming = {};
+            return session;
+          });
+        }
+      },
+
+      setStopped: stopped => show({...UNANSWERED, stopped}),
+    };
+  });
+
+export const SessionContext = createContext(null);
+
+/** Reads the store of the Study screen round the caller. */
+export const useSession = selector =>
+  useStore(useContext(SessionContext), selector);

@@ -22,3 +22,13 @@ export const useSetting = field => {
   const change = useSettingsStore(state => state.change);
   return [value, next => change(field, next)];
 };
+
+/** Turns a kind of card on or off. Its schedules stay either way. */
+export const setKindActive = (kind, isActive) => {
+  const {activeKinds, change} = useSettingsStore.getState();
+  const others = activeKinds.filter(each => each !== kind);
+  return change('activeKinds', isActive ? [...others, kind] : others);
+};
+
+export const useIsKindActive = kind =>
+  useSettingsStore(state => state.activeKinds.includes(kind));

@@ -5,11 +5,13 @@ export const SAVE_FAILED =
 
 export const useToastStore = create(set => ({
   toast: null,
-  show: message => set({toast: {message}}),
+  show: (message, onUndo) => set({toast: {message, onUndo}}),
   hide: () => set({toast: null}),
 }));
 
-export const showToast = message => useToastStore.getState().show(message);
+/** With `undo`, a function that writes, the toast offers to take back what it reports. */
+export const showToast = (message, undo) =>
+  useToastStore.getState().show(message, undo && (() => tryToSave(undo())));
 
 /** Resolves to whether a write succeeded, and tells the learner if it did not. */
 export const tryToSave = writing =>

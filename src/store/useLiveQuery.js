@@ -1,52 +1,51 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {AppState} from 'react-native';
-import {startOfDay} from '../domain/days';
+import {onCommit} from '../db/connection';
+import {forgetQuery, peekQuery, runQuery} from './queries';
+
+const WATCH_MS = 500;
 
 /**
- * Keeps `load(now)` fresh while its screen is in front. It runs again on focus, on return to the
- * app, at midnight, and at the result's `staleAt`. `load` must keep its identity between renders.
- * `latest()` resolves to the newest result, even before that has been drawn.
+ * Returns {data, error, retry} for `load(now)`, and keeps it fresh while its screen is in front:
+ * after each commit, on return to the app, at midnight, and at the result's `staleAt`. `load` must keep its identity
+ * between renders.
  */
-export const useLiveQuery = (load, initialData) => {
-  const [result, setResult] = useState({data: initialData});
-  const current = useRef({}).current;
-
-  const reload = useCallback(async () => {
-    const now = Date.now();
-    const request = load(now);
-    Object.assign(current, {request, from: now, until: startOfDay(now, 1)});
-    const next = await request.then(
-      data => ({data}),
-      error => ({error}),
-    );
-    if (current.request === request) {
-      current.until = Math.min(current.until, next.data?.staleAt ?? Infinity);
-      setResult(next);
-    }
-  }, [current, load]);
+export const useLiveQuery = load => {
+  const [result, setResult] = useState(() => peekQuery(load));
 
   useFocusEffect(
     useCallback(() => {
-      reload();
-      // Watching the clock also catches sleep and a changed time, which one long timer would miss.
-      const watch = setInterval(() => {
-        const now = Date.now();
-        if (now < current.from || now >= current.until) {
-          reload();
+      let latest;
+      const refresh = () => {
+        const request = runQuery(load);
+        if (request !== latest) {
+          latest = request;
+          request.then(next => latest === request && setResult(next));
         }
-      }, 500);
+      };
+      refresh();
+      const watch = setInterval(refresh, WATCH_MS);
+      const stopListening = onCommit(refresh);
+      // The time zone may have changed meanwhile.
       const subscription = AppState.addEventListener('change', state => {
         if (state === 'active') {
-          reload();
+          forgetQuery(load);
+          refresh();
         }
       });
       return () => {
+        latest = null;
         clearInterval(watch);
+        stopListening();
         subscription.remove();
       };
-    }, [current, reload]),
+    }, [load]),
   );
 
-  return {...result, reload, latest: () => current.request};
+  const retry = () => {
+    forgetQuery(load);
+    runQuery(load).then(setResult);
+  };
+  return {...result, retry};
 };

@@ -69,3 +69,24 @@ export const SIZE = {
 };
 
 export const FONTS = {medium: 'Nunito_500Medium', bold: 'Nunito_700Bold'};
+
+export const TYPE = {
+  count: {fontFamily: FONTS.bold, fontSize: 48},
+  headword: {fontFamily: FONTS.bold, fontSize: 46},
+  figure: {fontFamily: FONTS.bold, fontSize: 30},
+  title: {fontFamily: FONTS.bold, fontSize: 20},
+  subhead: {fontFamily: FONTS.bold, fontSize: 18},
+  body: {fontFamily: FONTS.medium, fontSize: 16},
+  caption: {fontFamily: FONTS.medium, fontSize: 14},
+  tab: {fontFamily: FONTS.bold, fontSize: 13},
+};
+
+/** How much larger a card's type is on a tablet. */
+export const TYPE_ON_TABLETS = 1.3;
+
+export const RATING_FILLS = {
+  again: 'coral',
+  hard: 'yellow',
+  good: 'green',
+  easy: 'cyan',
+};

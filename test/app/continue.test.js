@@ -1,7 +1,12 @@
 import {screen} from '@testing-library/react-native';
+import {loadRoutePlan} from '../../src/store/plans';
 import {
+  NOW,
   createList,
   launch,
+  launchWithProgress,
+  pass,
+  progressOf,
   rate,
   shows,
   tap,
@@ -90,4 +95,57 @@ test('new words that another session’s allowance has used drop out', async () 
   await rate('good');
   await launch();
   expect(textOf('continue-session')).toContain('Food · 2/18');
+});
+
+test('studying a topic at another level keeps both sessions', async () => {
+  await launch();
+  await tap('quick-food');
+  await rate('good');
+  await tap('leave', 'tab-topics', 'level-A2', 'topic-food', 'start');
+  await rate('good', 'good');
+  await tap('leave', 'back', 'level-All', 'topic-food');
+  expect(textOf('plan')).toBe('You stopped at 1/18');
+});
+
+test('Review now carries on a review, with its missed cards and its summary, and is Home’s only button for it', async () => {
+  await launchWithProgress({count: 3});
+  await tap('review-now');
+  const missed = textOf('card-term');
+  await rate('again', 'easy');
+  await launch();
+  expect([textOf('due-count'), shows('continue-session')]).toEqual([
+    '1',
+    false,
+  ]);
+  await tap('review-now');
+  expect(textOf('session-progress')).toBe('1/3');
+  await rate('good');
+  await tap('leave');
+  expect(shows('review-now')).toBe(false);
+  await tap('continue-session');
+  expect(textOf('card-term')).toBe(missed);
+  await rate('good');
+  expect(
+    ['again', 'good', 'easy'].map(rating => textOf(`count-${rating}`)),
+  ).toEqual(['1', '2', '1']);
+});
+
+test('a card that was undone and rated again elsewhere is not asked by an older review', async () => {
+  await launchWithProgress({dueAt: NOW - 2 * 86400000});
+  await tap('quick-greetings');
+  await rate('again');
+  await tap('leave');
+  await pass(10 * 60000);
+  await tap('review-now');
+  expect(textOf('card-term')).toBe('il pane');
+  await rate('good');
+  await tap('leave', 'quick-greetings', 'undo');
+  await rate('good');
+  await tap('leave');
+  expect([shows('review-now'), textOf('continue-session')]).toEqual([
+    false,
+    expect.stringContaining('Greetings'),
+  ]);
+  const {word} = await loadRoutePlan({scopeId: 'due'}, Date.now());
+  expect([word, progressOf('ciao').interval_days]).toEqual([null, 1]);
 });

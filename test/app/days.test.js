@@ -76,3 +76,15 @@ test('reviews on three days running in Sydney are a streak of 3 in London', asyn
   await tap('tab-stats');
   expect(textOf('streak')).toContain('3 days');
 });
+
+test('words rated while the clock was a year ahead are due once it is corrected', async () => {
+  await launchIn('Europe/Rome', '2028-03-10T12:00:00+01:00');
+  await tap('quick-food');
+  await rate('good', 'again');
+  const stored = progressOf('pane');
+  await launchIn('Europe/Rome', '2027-03-10T12:00:00+01:00');
+  expect([textOf('due-count'), progressOf('pane')]).toEqual(['2', stored]);
+  await tap('review-now');
+  await rate('good', 'good');
+  expect(progressOf('pane').due_at).toBe(at('2027-03-13T00:00:00+01:00'));
+});

@@ -7,7 +7,6 @@ import {
   createList,
   launch,
   pass,
-  progressOf,
   rate,
   shows,
   tap,
@@ -81,18 +80,28 @@ test('editing a word keeps its progress, and a list can be renamed', async () =>
   expect(textOf('list-row')).toContain('PetsA2 · 1 word');
 });
 
-test('a swipe offers Delete', async () => {
+test('a swipe offers Delete, which can be undone with the word’s star and history', async () => {
   await createList('Mine', [
     ['uno', 'one'],
     ['due', 'two'],
   ]);
-  await tap('back');
+  await tap('back', 'study-list', 'card-star');
+  await rate('good');
+  await tap('leave');
+  const stored = () =>
+    ['word', 'progress', 'review_log', 'favorite', 'daily_activity'].map(
+      table => disk.all(`SELECT * FROM ${table} ORDER BY 1`),
+    );
+  const before = stored();
   act(() =>
     screen.UNSAFE_getAllByType(Swipeable)[0].props.onSwipeableOpenStartDrag(),
   );
   await tap('swipe-delete');
   expect(ownTerms()).toEqual(['due']);
   expect(screen.getAllByTestId('word-row')).toHaveLength(1);
+  await tap('toast-undo');
+  expect(stored()).toEqual(before);
+  expect(screen.getAllByTestId('word-row')).toHaveLength(2);
 });
 
 test('a built-in word can be reset, keeping its star and activity, but not edited or deleted', async () => {
@@ -105,9 +114,7 @@ test('a built-in word can be reset, keeping its star and activity, but not edite
     'New',
     '0',
   ]);
-  expect([progressOf('pane').favorite, disk.count('review_log')]).toEqual([
-    1, 1,
-  ]);
+  expect([disk.count('favorite'), disk.count('review_log')]).toEqual([1, 1]);
 });
 
 test('deleting a catalog copy takes its words, progress and logs, and makes it addable again', async () => {

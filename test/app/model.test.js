@@ -2,15 +2,17 @@
 import fc from 'fast-check';
 import {openDatabase} from '../../src/db/connection';
 import {createList} from '../../src/db/lists';
-import {loadHome, loadStats} from '../../src/db/overview';
-import {loadPlan, loadUnfinishedPlan} from '../../src/db/plans';
-
+import {loadStats} from '../../src/db/overview';
+import {loadWord} from '../../src/db/progress';
 import {saveSetting} from '../../src/db/settings';
-import {loadCard, loadWords} from '../../src/db/words';
+import {loadWords} from '../../src/db/words';
 import {NEW_PROGRESS, RATINGS, progressAfter} from '../../src/domain/scheduler';
 import {listScope} from '../../src/domain/scopes';
-import {positionOf, queueOf} from '../../src/domain/session';
-import {useSessionStore} from '../../src/store/sessionStore';
+import {positionOf} from '../../src/domain/session';
+import {loadPlan} from '../../src/store/plans';
+import {createSessionStore} from '../../src/store/sessionStore';
+import {loadHome} from '../../src/store/unfinished';
+import {useSettingsStore} from '../../src/store/settingsStore';
 import {NOW} from '../support/app';
 import {holds} from '../support/seeded';
 import {disk} from '../support/sqlite';
@@ -20,7 +22,9 @@ const HOUR = 3600000;
 
 const today = () => new Date().toLocaleDateString('sv');
 const copy = value => JSON.parse(JSON.stringify(value));
-const store = () => useSessionStore.getState();
+let sessionStore;
+const store = () => sessionStore.getState();
+const queuedIds = () => store().session.queue.map(([wordId]) => wordId);
 
 const createModel = ids => {
   const model = {
@@ -38,19 +42,24 @@ const createModel = ids => {
             .length,
       ),
     isNew: id => model.state.progress[id].status === 'new',
+    isMisdated: id => {
+      const {dueAt, intervalDays} = model.state.progress[id];
+      return dueAt > Date.now() + (intervalDays + 2) * 24 * HOUR;
+    },
+    dueAt: id =>
+      model.isMisdated(id) ? Date.now() : model.state.progress[id].dueAt,
     due: () =>
-      ids
-        .filter(
-          id =>
-            !model.isNew(id) && model.state.progress[id].dueAt <= Date.now(),
-        )
-        .sort(
-          (a, b) =>
-            model.state.progress[a].dueAt - model.state.progress[b].dueAt,
-        ),
-    start: () => {
+      ids.filter(id => !model.isNew(id) && model.dueAt(id) <= Date.now()),
+    // Within a day the order is the app's own shuffle.
+    start: shuffled => {
+      const dayOf = id => new Date(model.dueAt(id)).setHours(0, 0, 0, 0);
       const queue = [
-        ...model.due(),
+        ...model
+          .due()
+          .sort(
+            (a, b) =>
+              dayOf(a) - dayOf(b) || shuffled.indexOf(a) - shuffled.indexOf(b),
+          ),
         ...ids.filter(model.isNew).slice(0, model.allowance()),
       ];
       model.state.session =
@@ -108,7 +117,8 @@ const expectAgreement = async ({
   allowance,
 }) => {
   for (const id of Object.keys(progress)) {
-    expect((await loadCard(id)).progress).toEqual(progress[id]);
+    const {schedules} = await loadWord(id, Date.now());
+    expect({...schedules.meaning, revision: 0}).toEqual(progress[id]);
   }
   const inOrder = rows =>
     rows.map(({id, rating, date}) => `${id} ${rating} ${date}`).sort();
@@ -137,12 +147,12 @@ const expectAgreement = async ({
   ).toEqual(logs.map(log => log.date).sort());
   if (session) {
     const {queue, passed} = session;
-    expect(queueOf(store().session)).toEqual(queue);
+    expect(queuedIds()).toEqual(queue);
     expect(positionOf(store().session)).toEqual({
       passed,
       total: passed + queue.length,
     });
-    expect(store().card?.id).toBe(queue[0]);
+    expect(store().card?.word.id).toBe(queue[0]);
   }
 };
 
@@ -170,6 +180,7 @@ const run = async events => {
   jest.setSystemTime(NOW);
   await openDatabase();
   await saveSetting('dailyNewLimit', LIMIT);
+  await useSettingsStore.getState().load();
   const words = [...'abcdefghijkl'].map(term => ({term, translation: term}));
   const scope = listScope({
     id: await createList(
@@ -180,13 +191,13 @@ const run = async events => {
   const model = createModel((await loadWords(scope)).map(word => word.id));
   const start = async () => {
     const resumes = model.resume();
-    const unfinished = await loadUnfinishedPlan(Date.now());
-    expect(Boolean(unfinished.card)).toBe(resumes);
+    const {unfinished} = await loadHome(Date.now());
+    expect(Boolean(unfinished)).toBe(resumes);
+    sessionStore = createSessionStore(await loadPlan(scope, Date.now()));
+    expect(store().session.savedSteps > 0).toBe(resumes);
     if (!resumes) {
-      model.start();
+      model.start(queuedIds());
     }
-    store().begin(await loadPlan(scope, Date.now()));
-    expect(store().session.id === unfinished.session?.id).toBe(resumes);
     expect(Boolean(store().session.practice)).toBe(!model.state.session);
   };
 
@@ -199,7 +210,6 @@ const run = async events => {
       model.undo();
       await store().undo();
     } else if (event === 'relaunch' || !session?.queue.length) {
-      useSessionStore.setState(useSessionStore.getInitialState(), true);
       await openDatabase();
       await start();
     } else {

@@ -1,12 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {
   NOW,
+  chooseFile,
   launch,
   launchWithProgress,
   rate,
   shows,
   tap,
   textOf,
+  type,
 } from '../support/app';
 import {disk} from '../support/sqlite';
 
@@ -63,7 +65,7 @@ test('favourites can be practised from English, and a verb by its forms', async 
   await tap('card');
   expect(textOf('card-translation')).toBe('essere');
   await tap('mode-forms');
-  const [person, verb] = textOf('card-term').split(' · ');
+  const [person, verb] = ['card-person', 'card-term'].map(textOf);
   await tap('card');
   const forms = {
     io: 'sono',
@@ -79,11 +81,43 @@ test('favourites can be practised from English, and a verb by its forms', async 
 test('the words just missed can be practised from the summary', async () => {
   await launchWithProgress({count: 2});
   await tap('review-now');
-  await rate('good', 'again', 'good');
+  await rate('good');
+  const missed = textOf('card-term');
+  await rate('again', 'good');
   await tap('practise-missed');
   expect([textOf('card-term'), textOf('session-progress')]).toEqual([
-    "l'acqua",
+    missed,
     '0/1',
   ]);
   expect(shows('mode-forms')).toBe(false);
+});
+
+test('practice goes through a whole list in the direction chosen, over a relaunch, until each word is right', async () => {
+  const rows = Array.from({length: 23}, (_, row) => `voce ${row},entry ${row}`);
+  await launch();
+  await chooseFile('Unit.csv', Buffer.from(rows.join('\n')));
+  await tap('import-confirm', 'practise', 'mode-reverse');
+  const asked = [];
+  const answer = async count => {
+    for (let card = 0; card < count; card++) {
+      asked.push(textOf('card-term'));
+      await rate('good');
+    }
+  };
+  await answer(10);
+  await launch();
+  await tap('tab-lists', 'list-row', 'practise');
+  expect(textOf('session-progress')).toBe('0/13');
+  await type('answer-input', 'voce');
+  await tap('show-answer');
+  expect(textOf('answer-verdict')).toBe('Not quite');
+  await tap('rate-again');
+  await answer(13);
+  expect(asked.sort()).toEqual(rows.map(row => row.split(',')[1]).sort());
+  expect(textOf('next-review')).toContain('23 of 23 words right');
+  await tap('next-step');
+  expect([textOf('session-progress'), shows('answer-input')]).toEqual([
+    '0/20',
+    true,
+  ]);
 });

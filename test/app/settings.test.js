@@ -66,7 +66,7 @@ test('Reset all progress says what stays, and keeps it', async () => {
 
 test('Home shows the 20 latest favourites, and the latest topic first', async () => {
   await launchWithProgress({count: 23, dueAt: NOW + 86400000});
-  disk.db.exec('UPDATE progress SET favorite = 1, favorite_order = rowid');
+  disk.db.exec('INSERT INTO favorite SELECT word_id, 0 FROM progress');
   await tap('tab-topics', 'topic-weather', 'start', 'card-star');
   const starred = textOf('card-term');
   await rate('good');

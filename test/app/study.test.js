@@ -6,6 +6,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import {
+  createList,
   launch,
   launchWithProgress,
   pass,
@@ -47,16 +48,17 @@ describe('a topic', () => {
     ).toBe('B1');
   });
 
-  test('finds a verb by one of its forms, with both tenses in full', async () => {
+  test('finds a verb by one of its forms, with each tense in full', async () => {
     await launch();
     await tap('tab-topics', 'topic-verbs');
     await type('search', 'VADO');
     await tap('word-row');
     expect(textOf('word-term')).toBe('andare');
-    expect(screen.getByText('siamo andati/e')).toBeVisible();
     expect(
       screen.getByLabelText('Irregular: vado, vai, va, vanno'),
     ).toBeVisible();
+    await tap('show-passato-prossimo');
+    expect(screen.getByText('siamo andati/e')).toBeVisible();
   });
 });
 
@@ -119,7 +121,7 @@ describe('one card takes one rating', () => {
 test('a failed write keeps the card and says so, and a retry works', async () => {
   await studyFood();
   disk.beforeSql = sql => {
-    if (sql.includes('INTO session_step')) {
+    if (sql.includes('INTO card_change')) {
       throw new Error('database or disk is full');
     }
   };
@@ -175,7 +177,7 @@ test('with 1,400 words due all are queued, Again returns after three, and 20 is 
   await tap(...Array(16).fill('mark-learning'));
   expect(shows('break')).toBe(false);
   await tap('mark-learning', 'stop-here');
-  expect(textOf('next-review')).toBe('1,380 words still due.');
+  expect(textOf('next-review')).toBe('1,380 cards still due.');
   await tap('next-step');
   expect([shows('card'), textOf('session-progress')]).toEqual([
     true,
@@ -228,3 +230,30 @@ if (Platform.OS === 'android') {
     expect(textOf('continue-session')).toContain('Food · 1/20');
   });
 }
+
+test('the first session explains its buttons in a line that then goes away', async () => {
+  await studyFood();
+  const lines = [];
+  for (const id of Array(3).fill(['card', 'rate-good']).flat()) {
+    lines.push(textOf('first-lesson'));
+    await tap(id);
+  }
+  expect(lines.join()).toMatch(/Again if.*Mark mastered.*1 day/);
+  expect(shows('first-lesson')).toBe(false);
+  await tap('leave', 'quick-verbs');
+  expect(shows('first-lesson')).toBe(false);
+});
+
+test('the summary calls no new word missed, and shows no ratings after only marks', async () => {
+  await launch();
+  await createList('Mine', [['uno', 'one']]);
+  await tap('back', 'study-list');
+  await rate('again', 'good');
+  expect(textOf('summary')).toContain('New, worth another look: 1');
+  expect(textOf('summary')).not.toMatch(/missed/i);
+  await tap('undo', 'undo', 'mark-mastered');
+  expect([textOf('count-marks'), shows('count-good')]).toEqual([
+    '1 marked mastered',
+    false,
+  ]);
+});

@@ -11,7 +11,7 @@ import decks from '../../src/content/decks.json';
 import manifest from '../../src/content/manifest.json';
 import topics from '../../src/content/topics';
 import {findInExample, formsOf} from '../../src/domain/grammar';
-import {LEVELS} from '../../src/domain/planning';
+import {LEVELS} from '../../src/domain/words';
 import {cleanText, termKey} from '../../src/domain/text';
 import {wordSchema} from '../../src/domain/validation';
 import {frontOf} from '../../src/domain/words';

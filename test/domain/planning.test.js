@@ -1,48 +1,121 @@
-import {
-  planPractice,
-  planStudy,
-  remainingAllowance,
-} from '../../src/domain/planning';
+import fc from 'fast-check';
+import {planPractice, planStudy} from '../../src/domain/planning';
+import {spaced} from '../../src/domain/spacing';
+import {holds} from '../support/seeded';
+import {travelTo} from '../support/timeZone';
 
-const word = (id, level, dueAt = null) => ({id, level, dueAt});
-const idsOf = words => words.map(({id}) => id);
-const newWords = count =>
-  Array.from({length: count}, (_, id) => word(id, 'A1'));
+const at = text => new Date(text).getTime();
+const NOW = at('2027-03-10T12:00:00+01:00');
 
-test('due words come longest overdue first, then new ones by level and file order', () => {
-  const plan = planStudy(
-    [
-      word('b1', 'B1'),
-      word('now', 'A1', 100),
-      word('a2', 'A2'),
-      word('later', 'A1', 101),
-      word('a1', 'A1'),
-      word('old', 'B1', 5),
-      word('a1 too', 'A1'),
-    ],
-    20,
-    100,
+const ids = (prefix, count) =>
+  Array.from({length: count}, (_, index) => `${prefix}${index}`);
+const cards = (prefix, count, kind = 'meaning', ...more) =>
+  ids(prefix, count).map(id => [id, kind, 0, ...more]);
+const wordIdsOf = list => list.map(([id]) => id);
+
+const plan = ({limit = 20, started = {}, ...candidates}, now = NOW) =>
+  planStudy(
+    {due: [], ready: {}, unseen: [], intake: {limit, started}, ...candidates},
+    now,
   );
-  expect(idsOf(plan.words)).toEqual(['old', 'now', 'a1', 'a1 too', 'a2', 'b1']);
-  expect(plan).toMatchObject({dueCount: 2, newCount: 4, nextDueAt: 101});
+
+beforeEach(() => travelTo('Europe/Rome'));
+
+test('due cards come longest overdue first and shuffled within a day, then new ones in order', () => {
+  const candidates = {
+    due: [
+      ...cards('today', 12, 'meaning', at('2027-03-10T00:00:00+01:00')),
+      ...cards('old', 12, 'meaning', at('2027-03-08T00:00:00+01:00')),
+    ],
+    unseen: cards('new', 3),
+  };
+  const order = wordIdsOf(plan(candidates).cards);
+  const [old, today] = [order.slice(0, 12), order.slice(12, 24)];
+  expect([...old].sort()).toEqual(ids('old', 12).sort());
+  expect([...today].sort()).toEqual(ids('today', 12).sort());
+  expect(today).not.toEqual(ids('today', 12));
+  expect(order.slice(24)).toEqual(ids('new', 3));
+  expect(wordIdsOf(plan(candidates, NOW + 60000).cards)).toEqual(order);
+  expect(wordIdsOf(plan(candidates, NOW + 86400000).cards)).not.toEqual(order);
 });
 
 test.each([
-  [50, 0, 20],
-  [20, 13, 7],
-  [5, 20, 0],
+  ['meaning', 50, {}, 20],
+  ['meaning', 20, {meaning: 13, recall: 20, futuro: 20}, 7],
+  ['meaning', 5, {meaning: 20}, 0],
+  ['futuro', 20, {meaning: 20}, 10],
+  ['futuro', 20, {presente: 10, futuro: 6}, 4],
 ])(
-  'a limit of %i with %i started lets in %i new words',
-  (limit, startedToday, expected) => {
+  '%s with a limit of %i and %j started gets %i new cards',
+  (kind, limit, started, count) => {
     expect(
-      planStudy(newWords(60), remainingAllowance(limit, startedToday), 0).words,
-    ).toHaveLength(expected);
+      plan({unseen: cards('', 50, kind), limit, started}).cards,
+    ).toHaveLength(count);
   },
 );
 
-test('practice draws on words already met before new ones', () => {
-  const round = idsOf(
-    planPractice([...newWords(30), word('met', 'B1', 999)], Math.random),
-  );
-  expect(round).toEqual(['met', ...idsOf(newWords(19))]);
+test('recall cards arrive within an allowance of their own, and count as due', () => {
+  expect(
+    plan({
+      ready: {recall: cards('', 20, 'recall')},
+      started: {meaning: 20, recall: 5},
+    }),
+  ).toMatchObject({dueCount: 15, newCount: 0});
 });
+
+test('a verb’s tense cards follow its other cards, and stand apart while there are other words', () =>
+  holds(
+    fc.property(
+      fc.uniqueArray(
+        fc.tuple(
+          fc.constantFrom(...'abcde'),
+          fc.constantFrom('meaning', 'presente', 'futuro', 'imperfetto'),
+        ),
+        {selector: String, maxLength: 14},
+      ),
+      fc.nat(6),
+      (verbs, place) => {
+        const given = [...verbs];
+        given.splice(place, 0, ...cards('noun', 3));
+        const order = spaced(given);
+        expect([...order].sort()).toEqual([...given].sort());
+        order.forEach(([id, kind], index) => {
+          if (kind !== 'meaning') {
+            expect(order.slice(index)).not.toContainEqual([id, 'meaning']);
+            expect(order[index + 1]?.[0]).not.toBe(id);
+          }
+        });
+      },
+    ),
+  ));
+
+test('practice draws on words already met before new ones', () => {
+  const words = [...ids('new', 30).map(id => ({id})), {id: 'met', isMet: true}];
+  const {round} = planPractice(words, 'seed');
+  expect(round.map(word => word.id).sort()).toEqual(
+    ['met', ...ids('new', 19)].sort(),
+  );
+});
+
+test('round after round, practice reaches every word before it repeats one', () =>
+  holds(
+    fc.property(
+      fc.array(fc.boolean(), {minLength: 1, maxLength: 70, size: 'max'}),
+      fc.string(),
+      (met, seed) => {
+        const words = met.map((isMet, id) => ({id, isMet}));
+        const asked = [];
+        while (asked.length < words.length) {
+          for (const word of planPractice(words, seed + asked.length).round) {
+            word.isPractised = true;
+            asked.push(word.id);
+          }
+        }
+        expect(new Set(asked).size).toBe(asked.length);
+        expect(planPractice(words, seed)).toMatchObject({
+          startsLap: true,
+          doneBefore: 0,
+        });
+      },
+    ),
+  ));

@@ -6,9 +6,7 @@ import {useNetworkState} from 'expo-network';
 import * as Speech from 'expo-speech';
 import {AccessibilityInfo, AppState} from 'react-native';
 import App from '../../App';
-import {useFavoriteStore} from '../../src/store/favoriteStore';
 import {useLaunchStore} from '../../src/store/launchStore';
-import {useSessionStore} from '../../src/store/sessionStore';
 import {useSettingsStore} from '../../src/store/settingsStore';
 import {useToastStore} from '../../src/store/toastStore';
 import {useVoiceStore} from '../../src/store/voiceStore';
@@ -18,14 +16,7 @@ import {travelTo} from './timeZone';
 
 export const NOW = new Date('2027-03-10T12:00:00+01:00').getTime();
 
-const STORES = [
-  useFavoriteStore,
-  useLaunchStore,
-  useSessionStore,
-  useSettingsStore,
-  useToastStore,
-  useVoiceStore,
-];
+const STORES = [useLaunchStore, useSettingsStore, useToastStore, useVoiceStore];
 
 const appStateListeners = new Set();
 let app;
@@ -102,10 +93,11 @@ export const textOf = id => flattenText(screen.getByTestId(id));
 
 export const shows = id => screen.queryAllByTestId(id).length > 0;
 
-export const progressOf = term =>
+export const progressOf = (term, kind = 'meaning') =>
   disk.all(
-    'SELECT p.* FROM progress p JOIN word ON id = word_id WHERE term = ?',
+    'SELECT p.* FROM progress p JOIN word ON id = word_id WHERE term = ? AND kind = ?',
     term,
+    kind,
   )[0];
 
 /** Gives the first `count` words of `where` a schedule, and relaunches. */

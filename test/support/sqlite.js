@@ -51,21 +51,32 @@ const bindable = value => {
   return Number.isInteger(number) ? BigInt(number) : number;
 };
 
+/** `sql` with each ? numbered, and how many places it has. */
 const numbered = sql => {
-  let highest = 0;
-  return sql.replace(/\?(\d*)/g, (_, digits) => {
-    const place = digits ? Number(digits) : highest + 1;
-    highest = Math.max(highest, place);
+  let places = 0;
+  const text = sql.replace(/\?(\d*)/g, (_, digits) => {
+    const place = digits ? Number(digits) : places + 1;
+    places = Math.max(places, place);
     return `?${place}`;
   });
+  return {text, places};
 };
 
 const prepare = (db, sql) => {
-  const statement = db.prepare(numbered(sql));
-  const byPlace = params =>
-    Object.fromEntries(
-      params.map((value, index) => [index + 1, bindable(value)]),
+  const {text, places} = numbered(sql);
+  const statement = db.prepare(text);
+  // The real drivers refuse a value with no place, and pass over a `$name` with none.
+  const byPlace = params => {
+    if (params.length > places) {
+      throw new Error('column index out of range');
+    }
+    return Object.fromEntries(
+      Object.entries(params).map(([key, value]) => [
+        Array.isArray(params) ? Number(key) + 1 : key.slice(1),
+        bindable(value),
+      ]),
     );
+  };
   return {
     executeAsync: params => guarded(sql, () => statement.run(byPlace(params))),
     executeForRawResultAsync: async params => ({

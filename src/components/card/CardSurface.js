@@ -1,20 +1,31 @@
-import {Platform, Pressable, StyleSheet} from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import {RADIUS, SIZE, themed} from '../../theme';
+import {LargeType} from '../ui/AppText';
 
 /**
  * The flashcard's panel. It holds buttons of its own, so it is no button itself:
  * keyboards and screen readers use the one under it.
  */
-const CardSurface = ({style, ...props}) => (
-  <Pressable
-    accessible={false}
-    tabIndex={-1}
-    // On a phone, a pressable would take the touches that scroll the card's text.
-    disabled={!props.onPress && Platform.OS !== 'web'}
-    style={[useStyles().card, style]}
-    {...props}
-  />
-);
+const CardSurface = ({style, ...props}) => {
+  const {width, height} = useWindowDimensions();
+  return (
+    <LargeType value={Math.min(width, height) >= SIZE.card}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        // On a phone, a pressable would take the touches that scroll the card's text.
+        disabled={!props.onPress && Platform.OS !== 'web'}
+        style={[useStyles().card, style]}
+        {...props}
+      />
+    </LargeType>
+  );
+};
 
 const useStyles = themed(colors =>
   StyleSheet.create({

@@ -1,30 +1,31 @@
+import {useContext} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {SIZE} from '../../theme';
-import AppText from '../ui/AppText';
+import {SIZE, TYPE, TYPE_ON_TABLETS} from '../../theme';
+import AppText, {LargeType} from '../ui/AppText';
+import Letters from '../words/Letters';
 
-const SMALLEST = 18;
 const LETTER_WIDTH = 0.56;
 const MARGINS = 80;
-const ON_TABLETS = 1.3;
 
-/** A card's main text, as large as fits: long text steps down, and words break only as a last resort. */
-const Headword = ({text, largest = 46, ...props}) => {
-  const {width, height, fontScale} = useWindowDimensions();
+/**
+ * A card's main text, in the type of `variant` where that fits: long text steps down, and words
+ * break only as a last resort.
+ */
+const Headword = ({text, stress, marks, variant = 'headword', ...props}) => {
+  const {width, fontScale} = useWindowDimensions();
+  const scale = useContext(LargeType) ? TYPE_ON_TABLETS : 1;
   const room =
     (Math.min(width, SIZE.card) - MARGINS) / LETTER_WIDTH / fontScale;
   const longestWord = Math.max(...text.split(' ').map(word => word.length));
   const fitting = Math.min(
-    Math.min(width, height) >= SIZE.card ? largest * ON_TABLETS : largest,
+    TYPE[variant].fontSize * scale,
     room / longestWord,
     (room * 1.8) / text.length,
   );
+  const fontSize = Math.max(TYPE.subhead.fontSize, Math.floor(fitting));
   return (
-    <AppText
-      bold
-      center
-      style={[styles.text, {fontSize: Math.max(SMALLEST, Math.floor(fitting))}]}
-      {...props}>
-      {text}
+    <AppText bold center style={[styles.text, {fontSize}]} {...props}>
+      <Letters text={text} stress={stress} marks={marks} />
     </AppText>
   );
 };

@@ -1,5 +1,9 @@
+import {createContext, useContext} from 'react';
 import {StyleSheet, Text} from 'react-native';
-import {FONTS, themed} from '../../theme';
+import {FONTS, TYPE, TYPE_ON_TABLETS, themed} from '../../theme';
+
+/** True inside a card on a tablet, where the type grows with the card. */
+export const LargeType = createContext(false);
 
 /** All text. `lang="it"` marks Italian for screen readers. */
 const AppText = ({
@@ -12,12 +16,13 @@ const AppText = ({
   ...props
 }) => {
   const tones = useTones();
+  const variants = useContext(LargeType) ? largeVariants : usualVariants;
   return (
     <Text
       lang={lang}
       accessibilityLanguage={lang}
       style={[
-        styles[variant],
+        variants[variant],
         tones[tone],
         bold && styles.bold,
         center && styles.center,
@@ -28,12 +33,20 @@ const AppText = ({
   );
 };
 
+const variantsAt = scale =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(TYPE).map(([variant, {fontFamily, fontSize}]) => [
+        variant,
+        {fontFamily, fontSize: Math.round(fontSize * scale)},
+      ]),
+    ),
+  );
+
+const usualVariants = variantsAt(1);
+const largeVariants = variantsAt(TYPE_ON_TABLETS);
+
 const styles = StyleSheet.create({
-  figure: {fontFamily: FONTS.bold, fontSize: 30},
-  title: {fontFamily: FONTS.bold, fontSize: 20},
-  subhead: {fontFamily: FONTS.bold, fontSize: 18},
-  body: {fontFamily: FONTS.medium, fontSize: 16},
-  caption: {fontFamily: FONTS.medium, fontSize: 14},
   bold: {fontFamily: FONTS.bold},
   center: {textAlign: 'center'},
 });

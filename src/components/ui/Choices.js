@@ -4,19 +4,29 @@ import AppText from './AppText';
 import Row from './Row';
 import Tappable from './Tappable';
 
-/** One choice among pills. An option is {value, label, spokenLabel?, testID?}. */
+/**
+ * One choice among pills, or several where `value` is an array. `onChange` gets the value of the
+ * pill that was pressed. An option is {value, label, spokenLabel?, testID?}.
+ */
 const Choices = ({label, hideLabel, twoColumns, options, value, onChange}) => {
   const styles = useStyles();
+  const isMany = Array.isArray(value);
   return (
     <View style={styles.group}>
       {!hideLabel && <AppText bold>{label}</AppText>}
-      <Row wrap gap={6} role="radiogroup" aria-label={label}>
+      <Row
+        wrap
+        gap={6}
+        role={isMany ? 'group' : 'radiogroup'}
+        aria-label={label}>
         {options.map(option => {
-          const chosen = option.value === value;
+          const chosen = isMany
+            ? value.includes(option.value)
+            : option.value === value;
           return (
             <Tappable
               key={String(option.value)}
-              role="radio"
+              role={isMany ? 'checkbox' : 'radio'}
               aria-checked={chosen}
               aria-label={option.spokenLabel}
               testID={option.testID}

@@ -1,6 +1,7 @@
 import {Modal, ScrollView, StyleSheet} from 'react-native';
 import {SIZE, themed} from '../../theme';
 import Button from './Button';
+import DoubleTapShield from './DoubleTapShield';
 import Panel from './Panel';
 
 /** The one dialog, since Alert does nothing on the web. It is open while it is mounted. */
@@ -28,6 +29,7 @@ const Dialog = ({title, cancelLabel = 'Cancel', onCancel, children}) => {
           />
         </Panel>
       </ScrollView>
+      <DoubleTapShield />
     </Modal>
   );
 };

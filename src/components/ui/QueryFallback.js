@@ -15,8 +15,17 @@ const Loading = () => {
   return slow && <BusyLine label="Loading…" />;
 };
 
-/** Stands in for the `data` of a query until it has come. */
-const QueryFallback = ({data, error, reload}) => {
+/** Stands in for the `data` of a query until it has come, or where it is null. */
+const QueryFallback = ({data, error, retry}) => {
+  if (data === null) {
+    return (
+      <EmptyState
+        icon="trash"
+        title="No longer here"
+        message="This has been deleted."
+      />
+    );
+  }
   if (!error) {
     return data === undefined && <Loading />;
   }
@@ -26,7 +35,7 @@ const QueryFallback = ({data, error, reload}) => {
       fill="coral"
       title="Could not load this"
       message="Nothing has been lost.">
-      <Button label="Try again" onPress={reload} />
+      <Button label="Try again" onPress={retry} />
     </EmptyState>
   );
 };

@@ -1,5 +1,6 @@
 import {Pressable, StyleSheet} from 'react-native';
 import {SIZE} from '../../theme';
+import {claimPress} from './DoubleTapShield';
 
 // In a browser, React Native for Web gives Space to buttons but not to radios, switches or checkboxes.
 const pressOnSpace = onPress => event => {
@@ -9,11 +10,15 @@ const pressOnSpace = onPress => event => {
   }
 };
 
-/** The base of every control: a button a thumb can hit, which dims while pressed. */
-const Tappable = ({style, ...props}) => (
+/**
+ * The base of every control: a button a thumb can hit, which dims while pressed. A double tap
+ * presses it once, unless it is `rapid`: made to be tapped in quick succession.
+ */
+const Tappable = ({style, rapid, onPress, ...props}) => (
   <Pressable
     role="button"
-    onKeyDown={props.role && pressOnSpace(props.onPress)}
+    onKeyDown={props.role && pressOnSpace(onPress)}
+    onPress={event => (rapid || claimPress(event)) && onPress()}
     style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
     {...props}
   />

@@ -1,5 +1,5 @@
 import {StyleSheet, TextInput, View} from 'react-native';
-import {FONTS, themed, useColors} from '../../theme';
+import {TYPE, themed, useColors} from '../../theme';
 import AppText from './AppText';
 import FeedbackLine from './FeedbackLine';
 
@@ -32,8 +32,7 @@ const useStyles = themed(colors =>
       borderColor: colors.outline,
       backgroundColor: colors.card,
       color: colors.text,
-      fontFamily: FONTS.medium,
-      fontSize: 16,
+      ...TYPE.body,
       outlineColor: colors.link,
     },
     invalid: {

@@ -1,13 +1,15 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-
 import {useToastStore} from '../../store/toastStore';
 import {RADIUS, SIZE, themed} from '../../theme';
-import AppText from './AppText';
 import useAnnouncement from '../hooks/useAnnouncement';
+import AppText from './AppText';
+import Button from './Button';
+import Row from './Row';
 
 const SHOWN_MS = 4000;
+const UNDO_MS = 10000;
 const ABOVE_BUTTONS = 88;
 
 const Toast = () => {
@@ -19,24 +21,39 @@ const Toast = () => {
   const announced = useAnnouncement(toast?.message);
   useEffect(() => {
     if (toast) {
-      const timer = setTimeout(hide, SHOWN_MS);
+      const timer = setTimeout(hide, toast.onUndo ? UNDO_MS : SHOWN_MS);
       return () => clearTimeout(timer);
     }
   }, [toast, hide]);
 
+  const handleUndo = () => {
+    hide();
+    toast.onUndo();
+  };
+
   return (
     toast && (
-      <View
-        style={[
-          StyleSheet.absoluteFill,
-          styles.layer,
-          {paddingBottom: bottom + ABOVE_BUTTONS},
-        ]}>
-        <View testID="toast" {...announced} style={styles.toast}>
-          <AppText tone="card" bold center numberOfLines={4}>
+      <View style={[styles.layer, {bottom: bottom + ABOVE_BUTTONS}]}>
+        <Row gap={14} style={styles.toast}>
+          <AppText
+            testID="toast"
+            {...announced}
+            tone="card"
+            bold
+            center
+            numberOfLines={4}
+            style={styles.message}>
             {toast.message}
           </AppText>
-        </View>
+          {toast.onUndo && (
+            <Button
+              small
+              label="Undo"
+              testID="toast-undo"
+              onPress={handleUndo}
+            />
+          )}
+        </Row>
       </View>
     )
   );
@@ -45,18 +62,23 @@ const Toast = () => {
 const useStyles = themed(colors =>
   StyleSheet.create({
     layer: {
-      alignItems: 'center',
-      justifyContent: 'flex-end',
-      paddingHorizontal: SIZE.gutter,
-      pointerEvents: 'none',
+      position: 'absolute',
+      left: SIZE.gutter,
+      right: SIZE.gutter,
+      flexDirection: 'row',
+      justifyContent: 'center',
+      pointerEvents: 'box-none',
     },
     toast: {
+      flexShrink: 1,
       maxWidth: SIZE.card,
       paddingHorizontal: 18,
       paddingVertical: 12,
       borderRadius: RADIUS.button,
       backgroundColor: colors.text,
+      pointerEvents: 'box-none',
     },
+    message: {flexShrink: 1, pointerEvents: 'none'},
   }),
 );
 

@@ -24,9 +24,9 @@ export const deferred = importModule => {
         }
       }, [module, error]);
       if (!module) {
-        return <QueryFallback error={error} reload={() => setAttempt({})} />;
+        return <QueryFallback error={error} retry={() => setAttempt({})} />;
       }
-      const Component = pick(module);
+      const Component = pick(module, props);
       return <Component {...props} />;
     };
     return Deferred;

@@ -1,5 +1,5 @@
 import {useController} from 'react-hook-form';
-import {LEVELS} from '../../domain/planning';
+import {LEVELS} from '../../domain/words';
 import Choices from '../ui/Choices';
 import FormField from '../ui/FormField';
 

@@ -2,13 +2,13 @@ import {StyleSheet} from 'react-native';
 import AppText from '../ui/AppText';
 
 /** An English note, with its Italian written between asterisks. */
-const Note = ({text}) => (
-  <AppText variant="caption" tone="muted" style={styles.note}>
+const Note = ({text, variant = 'caption', style = styles.note}) => (
+  <AppText variant={variant} tone="muted" style={style}>
     {text.split('*').map((part, index) =>
       index % 2 === 0 ? (
         part
       ) : (
-        <AppText key={index} variant="caption" lang="it" bold>
+        <AppText key={index} variant={variant} lang="it" bold>
           {part}
         </AppText>
       ),

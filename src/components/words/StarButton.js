@@ -1,22 +1,17 @@
-import {useFavoriteStore} from '../../store/favoriteStore';
+import {saveFavorite} from '../../db/words';
+import {tryToSave} from '../../store/toastStore';
 import IconButton from '../ui/IconButton';
 
-const StarButton = ({word, testID}) => {
-  const favorite = useFavoriteStore(
-    state => state.changed[word.id] ?? word.favorite,
-  );
-  const setFavorite = useFavoriteStore(state => state.setFavorite);
-  return (
-    <IconButton
-      role="checkbox"
-      aria-checked={favorite}
-      label="Favourite"
-      icon={favorite ? 'star' : 'star-outline'}
-      tone={favorite ? 'star' : 'outline'}
-      testID={testID}
-      onPress={() => setFavorite(word.id, !favorite)}
-    />
-  );
-};
+const StarButton = ({word: {id, favorite}, testID}) => (
+  <IconButton
+    role="checkbox"
+    aria-checked={favorite}
+    label="Favourite"
+    icon={favorite ? 'star' : 'star-outline'}
+    tone={favorite ? 'star' : 'outline'}
+    testID={testID}
+    onPress={() => tryToSave(saveFavorite(id, !favorite))}
+  />
+);
 
 export default StarButton;

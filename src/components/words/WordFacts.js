@@ -1,73 +1,77 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {perfectsOf, presentOf} from '../../domain/conjugation';
+import {
+  briefPerfectOf,
+  findInExample,
+  inflectionsOf,
+  tablesOf,
+} from '../../domain/grammar';
+import {isVerb} from '../../domain/words';
 import AppText from '../ui/AppText';
-import Labelled from '../ui/Labelled';
-import Row from '../ui/Row';
-import SpeakButton from '../card/SpeakButton';
+import Example from './Example';
 import Fact from './Fact';
 import FormTable from './FormTable';
+import Letters from './Letters';
 import Note from './Note';
 
-const OneForm = ({label, form}) => (
+// Up to this many forms get a line each, and more get a table.
+const LINES = 3;
+
+const OneForm = ({label, form, stress}) => (
   <Fact
     label={label}
     aside={
       <AppText lang="it" bold style={styles.shrink}>
-        {form}
+        <Letters text={form} stress={stress} />
       </AppText>
     }
   />
 );
 
-const Tenses = ({verb, full}) => {
-  const perfects = perfectsOf(verb);
+const Inflections = ({word}) => {
+  const rows = inflectionsOf(word);
+  return rows.length > LINES ? (
+    <FormTable rows={rows} />
+  ) : (
+    rows.map(({label, ...row}) => (
+      <OneForm
+        key={label}
+        label={label[0].toUpperCase() + label.slice(1)}
+        {...row}
+      />
+    ))
+  );
+};
+
+const BriefTenses = ({verb}) => {
+  const perfect = briefPerfectOf(verb);
   return (
     <>
-      <FormTable label="Present" rows={presentOf(verb)} speakable={full} />
-      {full
-        ? perfects.map(({auxiliary, rows}) => (
-            <FormTable
-              key={auxiliary}
-              label={`Passato prossimo with ${auxiliary}`}
-              rows={rows}
-              speakable
-            />
-          ))
-        : perfects.length > 0 && (
-            <OneForm
-              label="Passato prossimo"
-              form={perfects.map(({rows}) => rows[0].form).join(', ')}
-            />
-          )}
+      <FormTable label="Presente" rows={tablesOf(verb, 'presente')[0].rows} />
+      {perfect && <OneForm label="Passato prossimo" {...perfect} />}
     </>
   );
 };
 
-/** A word's grammar, example and note: brief on a card, `full` in Word detail. */
-const WordFacts = ({word, full}) => (
-  <View style={styles.facts}>
-    {word.plural && <OneForm label="Plural" form={word.plural} />}
-    {word.feminine && <OneForm label="Feminine" form={word.feminine} />}
-    {word.present && <Tenses verb={word} full={full} />}
-    {word.example && (
-      <Row gap={0} style={styles.example}>
-        <Labelled
-          variant="body"
-          lang="it"
-          title={word.example.it}
-          detail={word.example.en}
-        />
-        <SpeakButton text={word.example.it} label="Say the example" size={20} />
-      </Row>
-    )}
-    {word.note && <Note text={word.note} />}
-  </View>
-);
+/** A word's forms, example and note. A verb's two first tenses show unless `withoutTenses`. */
+const WordFacts = ({word, withoutTenses}) => {
+  const [start, end] = (word.example && findInExample(word)) ?? [];
+  return (
+    <View style={styles.facts}>
+      {word.preposition && (
+        <OneForm label="Used with" form={`${word.term} ${word.preposition}`} />
+      )}
+      {!isVerb(word) && <Inflections word={word} />}
+      {isVerb(word) && !withoutTenses && <BriefTenses verb={word} />}
+      {word.example && <Example {...word.example} start={start} end={end} />}
+      {word.note && <Note text={word.note} />}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   facts: {gap: 6},
   shrink: {flexShrink: 1},
-  example: {paddingLeft: 12, paddingVertical: 4},
 });
 
-export default WordFacts;
+export default memo(WordFacts);

@@ -7,8 +7,8 @@ import StarButton from './StarButton';
 import StatusBadge from './StatusBadge';
 import Tappable from '../ui/Tappable';
 
-/** A word in a list. `concealed` keeps back the answer of the live card. */
-const WordRow = ({word, concealed, onOpen}) => {
+/** A word in a list. `asked` is the live card's prompt, shown alone so as to keep its answer back. */
+const WordRow = ({word, asked, onOpen}) => {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -17,9 +17,9 @@ const WordRow = ({word, concealed, onOpen}) => {
         style={styles.word}
         onPress={() => onOpen(word)}>
         <Labelled
-          lang="it"
-          title={frontOf(word)}
-          detail={concealed ? 'On the card now' : word.translation}
+          lang={asked ? asked.lang : 'it'}
+          title={asked?.text ?? frontOf(word)}
+          detail={asked ? 'On the card now' : word.translation}
         />
         <StatusBadge status={word.status} />
       </Tappable>

@@ -6,11 +6,10 @@ import {createList} from '../../db/lists';
 import {describeList} from '../../domain/descriptions';
 import {tryToSave} from '../../store/toastStore';
 
-const CatalogRow = ({entry: {id, title, level, words}, added, onAdded}) => {
+const CatalogRow = ({entry: {id, title, level, words}, added}) => {
   const [handleAdd] = useSingleFlight(async () => {
     const list = {name: title, level, origin: 'catalog', catalogId: id, words};
     await tryToSave(createList(list, Date.now()));
-    await onAdded();
   });
   const label = added ? 'Added' : 'Add';
   return (

@@ -22,7 +22,6 @@ const CatalogScreen = () => {
             key={entry.id}
             entry={entry}
             added={lists.data.some(list => list.catalogId === entry.id)}
-            onAdded={lists.reload}
           />
         ))}
     </Screen>

@@ -2,20 +2,18 @@ import Bubble from '../../components/ui/Bubble';
 import Icon from '../../components/ui/Icon';
 import Labelled from '../../components/ui/Labelled';
 import Panel from '../../components/ui/Panel';
-import {loadUnfinishedPlan} from '../../db/plans';
+import useStartStudy from '../../components/hooks/useStartStudy';
 
-import {useStartStudy} from '../../store/useStartStudy';
-
-const ContinuePanel = ({unfinished: {title, passed, total}}) => {
+const ContinuePanel = ({unfinished: {scope, passed, total}}) => {
   const startStudy = useStartStudy();
 
   return (
-    <Panel
-      row
-      testID="continue-session"
-      onPress={() => startStudy(loadUnfinishedPlan(Date.now()))}>
+    <Panel row testID="continue-session" onPress={() => startStudy(scope)}>
       <Bubble icon="play" fill="yellow" />
-      <Labelled title="Continue" detail={`${title} · ${passed}/${total}`} />
+      <Labelled
+        title="Continue"
+        detail={`${scope.title} · ${passed}/${total}`}
+      />
       <Icon name="chevron-forward" tone="link" />
     </Panel>
   );

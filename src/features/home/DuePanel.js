@@ -5,10 +5,9 @@ import Button from '../../components/ui/Button';
 import Labelled from '../../components/ui/Labelled';
 import Panel from '../../components/ui/Panel';
 import Row from '../../components/ui/Row';
-import {loadPlan} from '../../db/plans';
+import useStartStudy from '../../components/hooks/useStartStudy';
 import {describeOutlook} from '../../domain/descriptions';
 import {DUE_SCOPE} from '../../domain/scopes';
-import {useStartStudy} from '../../store/useStartStudy';
 
 const DuePanel = ({counts, now}) => {
   const startStudy = useStartStudy();
@@ -29,25 +28,25 @@ const DuePanel = ({counts, now}) => {
       <Row gap={14}>
         <AppText
           testID="due-count"
-          bold
+          variant="count"
           maxFontSizeMultiplier={1.3}
           style={styles.count}>
           {counts.due}
         </AppText>
         <Labelled
-          title={counts.due === 1 ? 'word due today' : 'words due today'}
+          title={counts.due === 1 ? 'card due today' : 'cards due today'}
           detail={outlook}
         />
       </Row>
       <Button
         label="Review now"
         testID="review-now"
-        onPress={() => startStudy(loadPlan(DUE_SCOPE, Date.now()))}
+        onPress={() => startStudy(DUE_SCOPE)}
       />
     </Panel>
   );
 };
 
-const styles = StyleSheet.create({count: {fontSize: 48, paddingLeft: 4}});
+const styles = StyleSheet.create({count: {paddingLeft: 4}});
 
 export default DuePanel;

@@ -3,9 +3,8 @@ import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import Icon from '../../components/ui/Icon';
 import Panel from '../../components/ui/Panel';
-import {loadPracticePlan} from '../../db/plans';
+import useStartStudy from '../../components/hooks/useStartStudy';
 import {FAVOURITES_SCOPE} from '../../domain/scopes';
-import {useStartStudy} from '../../store/useStartStudy';
 import {SIZE} from '../../theme';
 import FavouriteCard from './FavouriteCard';
 import Section from './Section';
@@ -34,7 +33,7 @@ const FavouritesStrip = ({words, count}) => {
           label="Practise"
           aria-label="Practise favourites"
           testID="practise-favourites"
-          onPress={() => startStudy(loadPracticePlan(FAVOURITES_SCOPE))}
+          onPress={() => startStudy(FAVOURITES_SCOPE, {practice: true})}
         />
       }>
       <ScrollView

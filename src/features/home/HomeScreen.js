@@ -1,8 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
-import {loadHome} from '../../db/overview';
-import {useLaunchStore} from '../../store/launchStore';
+import {loadHome} from '../../store/unfinished';
 import {useLiveQuery} from '../../store/useLiveQuery';
 import ContinuePanel from './ContinuePanel';
 import DuePanel from './DuePanel';
@@ -11,7 +10,7 @@ import QuickTopics from './QuickTopics';
 import Totals from './Totals';
 
 const HomeScreen = () => {
-  const home = useLiveQuery(loadHome, useLaunchStore.getState().home);
+  const home = useLiveQuery(loadHome);
   const {data} = home;
   return (
     <Screen title="Ciao!" tab>
@@ -22,10 +21,7 @@ const HomeScreen = () => {
             <DuePanel counts={data.counts} now={data.now} />
             <Totals counts={data.counts} />
           </View>
-          <QuickTopics
-            recentIds={data.recentTopicIds}
-            allowance={data.allowance}
-          />
+          <QuickTopics recentIds={data.recentIds} allowance={data.allowance} />
           <FavouritesStrip
             words={data.favourites}
             count={data.favouriteCount}

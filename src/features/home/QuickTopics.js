@@ -4,11 +4,10 @@ import Bubble from '../../components/ui/Bubble';
 import Panel from '../../components/ui/Panel';
 import Row from '../../components/ui/Row';
 import {suggestedTopics} from '../../content';
-import {loadPlan} from '../../db/plans';
+import useStartStudy from '../../components/hooks/useStartStudy';
 import {topicScope} from '../../domain/scopes';
 import {countOf} from '../../domain/text';
 import {useSettingsStore} from '../../store/settingsStore';
-import {useStartStudy} from '../../store/useStartStudy';
 import {topicFill} from '../../theme';
 import Section from './Section';
 
@@ -34,9 +33,7 @@ const QuickTopics = ({recentIds, allowance}) => {
             testID={`quick-${topic.id}`}
             aria-label={`Study ${topic.name}`}
             style={[styles.tile, {flexBasis: 86 * fontScale}]}
-            onPress={() =>
-              startStudy(loadPlan(topicScope(topic, level), Date.now()))
-            }>
+            onPress={() => startStudy(topicScope(topic, level))}>
             <Bubble icon={topic.icon} fill={topicFill(topic)} size={56} />
             <AppText bold center>
               {topic.name}

@@ -33,7 +33,7 @@ const ListActions = ({list}) => {
         icon="pencil"
         label="Rename"
         testID="rename-list"
-        onPress={() => navigation.navigate('ListForm', {list})}
+        onPress={() => navigation.navigate('ListForm', {listId: list.id})}
       />
       <IconButton
         icon="trash-outline"

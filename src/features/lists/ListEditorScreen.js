@@ -9,13 +9,12 @@ import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
 import WordList from '../../components/words/WordList';
 import {deleteWord, loadList} from '../../db/lists';
-import {loadPlan} from '../../db/plans';
 import {loadWords} from '../../db/words';
-import {describeList} from '../../domain/descriptions';
+import {describeChoice, describeList} from '../../domain/descriptions';
 import {listScope} from '../../domain/scopes';
 import {tryToSave, showToast} from '../../store/toastStore';
 import {useLiveQuery} from '../../store/useLiveQuery';
-import {useStartStudy} from '../../store/useStartStudy';
+import useStartStudy from '../../components/hooks/useStartStudy';
 import ListActions from './ListActions';
 import SwipeableWord from './SwipeableWord';
 
@@ -23,6 +22,13 @@ const loadListWithWords = async id => {
   const list = await loadList(id);
   return list && {list, words: await loadWords(listScope(list))};
 };
+
+const deleteWithUndo = ({id, term}) =>
+  tryToSave(
+    deleteWord(id, Date.now()).then(undo =>
+      showToast(`Deleted “${term}”`, undo),
+    ),
+  );
 
 const ListEditorScreen = ({navigation, route}) => {
   const {listId} = route.params;
@@ -39,13 +45,6 @@ const ListEditorScreen = ({navigation, route}) => {
   }
   const {list, words} = query.data;
 
-  const handleDeleteWord = async word => {
-    if (await tryToSave(deleteWord(word.id, Date.now()))) {
-      showToast(`Deleted “${word.term}”`);
-      query.reload();
-    }
-  };
-
   return (
     <Screen
       title={list.name}
@@ -61,12 +60,21 @@ const ListEditorScreen = ({navigation, route}) => {
             onPress={() => navigation.navigate('WordForm', {listId})}
           />
           {list.count > 0 && (
-            <Button
-              label="Study"
-              testID="study-list"
-              style={styles.action}
-              onPress={() => startStudy(loadPlan(listScope(list), Date.now()))}
-            />
+            <>
+              <Button
+                kind="outline"
+                label="Practise"
+                testID="practise"
+                style={styles.action}
+                onPress={() => startStudy(listScope(list), {practice: true})}
+              />
+              <Button
+                label="Study"
+                testID="study-list"
+                style={styles.action}
+                onPress={() => startStudy(listScope(list))}
+              />
+            </>
           )}
         </Row>
       }>
@@ -77,7 +85,7 @@ const ListEditorScreen = ({navigation, route}) => {
             list.count > 0 && (
               <AppText variant="caption" tone="muted" testID="list-count">
                 {describeList(list)}. Swipe a word left, or open it, to delete
-                it.
+                it. {describeChoice('Study')}
               </AppText>
             )
           }
@@ -94,7 +102,7 @@ const ListEditorScreen = ({navigation, route}) => {
               key={word.id}
               word={word}
               onOpen={onOpen}
-              onDelete={handleDeleteWord}
+              onDelete={deleteWithUndo}
             />
           )}
         />
@@ -103,6 +111,6 @@ const ListEditorScreen = ({navigation, route}) => {
   );
 };
 
-const styles = StyleSheet.create({action: {flexGrow: 1, minWidth: '45%'}});
+const styles = StyleSheet.create({action: {flexGrow: 1, minWidth: '30%'}});
 
 export default ListEditorScreen;

@@ -5,14 +5,13 @@ import ListFields from '../../components/words/ListFields';
 import Panel from '../../components/ui/Panel';
 import Screen from '../../components/ui/Screen';
 import useSingleFlight from '../../components/hooks/useSingleFlight';
-import {createList, updateList} from '../../db/lists';
+import {createList, loadList, updateList} from '../../db/lists';
 import {listSchema} from '../../domain/validation';
 import {tryToSave} from '../../store/toastStore';
+import Loaded from './Loaded';
 import useDiscardGuard from './useDiscardGuard';
 
-/** Names a new list, or renames `route.params.list`. */
-const ListFormScreen = ({route}) => {
-  const list = route.params?.list;
+const ListForm = ({list}) => {
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(listSchema),
     defaultValues: {name: list?.name ?? '', level: list?.level ?? null},
@@ -52,6 +51,18 @@ const ListFormScreen = ({route}) => {
       </Panel>
       {dialog}
     </Screen>
+  );
+};
+
+/** Names a new list, or renames the one of `route.params.listId`. */
+const ListFormScreen = ({route}) => {
+  const listId = route.params?.listId;
+  return listId ? (
+    <Loaded title="Rename list" load={loadList} id={listId}>
+      {list => <ListForm list={list} />}
+    </Loaded>
+  ) : (
+    <ListForm />
   );
 };
 

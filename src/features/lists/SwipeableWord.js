@@ -5,13 +5,20 @@ import Button from '../../components/ui/Button';
 import WordRow from '../../components/words/WordRow';
 import {RADIUS} from '../../theme';
 
+const TRAY = 96;
+
 const SwipeableWord = ({word, onOpen, onDelete}) => {
   const [swiped, setSwiped] = useState(false);
+  const [open, setOpen] = useState(false);
   return (
     <Swipeable
       testID="swipeable-word"
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableWillOpen={() => setOpen(true)}
+      onSwipeableWillClose={() => setOpen(false)}
+      // The row gives way instead of leaving the screen, so the word stays beside its Delete.
+      childrenContainerStyle={open && styles.beside}
       onSwipeableClose={() => setSwiped(false)}
       renderRightActions={() => (
         <View style={styles.tray}>
@@ -34,7 +41,8 @@ const SwipeableWord = ({word, onOpen, onDelete}) => {
 };
 
 const styles = StyleSheet.create({
-  tray: {width: 120, paddingLeft: 6},
+  beside: {paddingLeft: TRAY},
+  tray: {width: TRAY, paddingLeft: 6},
   delete: {flex: 1, paddingHorizontal: 0, borderRadius: RADIUS.row},
 });
 

@@ -5,15 +5,15 @@ import FormField from '../../components/ui/FormField';
 import Panel from '../../components/ui/Panel';
 import Screen from '../../components/ui/Screen';
 import useSingleFlight from '../../components/hooks/useSingleFlight';
-import {addWords, loadTermKeys, updateWord} from '../../db/lists';
+import {addWords, loadList, loadTermKeys, updateWord} from '../../db/lists';
+import {loadWord} from '../../db/progress';
 import {wordSchema} from '../../domain/validation';
 import {tryToSave, showToast} from '../../store/toastStore';
+import Loaded from './Loaded';
 import SuggestButton from './SuggestButton';
 import useDiscardGuard from './useDiscardGuard';
 
-/** Adds words to a list one after another, or edits `route.params.word`. */
-const WordFormScreen = ({route}) => {
-  const {listId, word} = route.params;
+const WordForm = ({listId, word}) => {
   const form = useForm({
     resolver: async (...input) =>
       zodResolver(wordSchema(await loadTermKeys(listId, word?.id)))(...input),
@@ -81,5 +81,17 @@ const WordFormScreen = ({route}) => {
     </Screen>
   );
 };
+
+/** Adds words to the list of `listId` one after another, or edits the word of `wordId`. */
+const WordFormScreen = ({route: {params}}) =>
+  params.wordId ? (
+    <Loaded title="Edit word" load={loadWord} id={params.wordId}>
+      {word => <WordForm listId={word.listId} word={word} />}
+    </Loaded>
+  ) : (
+    <Loaded title="Add word" load={loadList} id={params.listId}>
+      {list => <WordForm listId={list.id} />}
+    </Loaded>
+  );
 
 export default WordFormScreen;

@@ -28,6 +28,7 @@ const SettingStepper = ({
       <IconButton
         icon="remove-circle"
         size={32}
+        rapid
         label={`${label}: less`}
         testID={`${field}-less`}
         disabled={value <= min}
@@ -44,6 +45,7 @@ const SettingStepper = ({
       <IconButton
         icon="add-circle"
         size={32}
+        rapid
         label={`${label}: more`}
         testID={`${field}-more`}
         disabled={value >= max}

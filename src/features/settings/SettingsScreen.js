@@ -1,4 +1,5 @@
 import Panel from '../../components/ui/Panel';
+import KindSwitch from '../../components/card/KindSwitch';
 import Screen from '../../components/ui/Screen';
 import {TRANSLATION_LANGUAGES} from '../../config/languages';
 import ResetAll from './ResetAll';
@@ -21,6 +22,12 @@ const SettingsScreen = () => (
         min={5}
         max={50}
         step={5}
+      />
+      <KindSwitch
+        kind="recall"
+        testID="recallOn"
+        label="Recall"
+        detail="Also asks for the Italian of words you know, typed if you like."
       />
     </Panel>
     <VoiceSettings />

@@ -1,41 +1,61 @@
 import {StyleSheet, View} from 'react-native';
-import Button from '../../components/ui/Button';
 import MarkButtons from '../../components/card/MarkButtons';
-import {useSessionStore} from '../../store/sessionStore';
+import Button from '../../components/ui/Button';
+import {useSession} from '../../store/sessionStore';
+import AnswerField from './AnswerField';
 import PracticeModes from './PracticeModes';
 import RatingButtons, {RATING_HEIGHT} from './RatingButtons';
 
-const AnswerControls = () => {
-  const practice = useSessionStore(state => state.session.practice);
-  const flipped = useSessionStore(state => state.flipped);
-  const waiting = useSessionStore(state => !state.settled);
-  const flip = useSessionStore(state => state.flip);
-  const answer = useSessionStore(state => state.answer);
+// In a browser, a press on a button would take the focus, and with it the keyboard, from the field.
+const keepKeyboard = event =>
+  event.target.tagName === 'INPUT' || event.preventDefault();
+
+const ShowAnswer = props => {
+  const hasTyped = useSession(state => state.typed.trim() !== '');
+  const waiting = useSession(state => !state.settled);
+  const flip = useSession(state => state.flip);
   return (
-    <View style={practice ? styles.practice : styles.study}>
+    <Button
+      rapid
+      label={hasTyped ? 'Check' : 'Show answer'}
+      testID="show-answer"
+      waiting={waiting}
+      onPress={flip}
+      {...props}
+    />
+  );
+};
+
+const Marks = () => (
+  <MarkButtons
+    waiting={useSession(state => !state.settled)}
+    onMark={useSession(state => state.answer)}
+  />
+);
+
+const AnswerControls = ({compact}) => {
+  const flipped = useSession(state => state.flipped);
+  const takesTyping = useSession(state => Boolean(state.card?.question.typed));
+  const takesMarks = useSession(state => state.card?.takesMarks);
+  return (
+    <View
+      style={takesMarks ? styles.tight : !compact && styles.loose}
+      onMouseDown={keepKeyboard}>
+      {takesTyping && <AnswerField aside={compact && <ShowAnswer small />} />}
       {flipped ? (
-        <RatingButtons waiting={waiting} />
+        <RatingButtons />
       ) : (
-        <Button
-          label="Show answer"
-          testID="show-answer"
-          waiting={waiting}
-          style={styles.show}
-          onPress={flip}
-        />
+        !compact && <ShowAnswer style={styles.show} />
       )}
-      {practice ? (
-        <PracticeModes hasVerbs={practice.hasVerbs} />
-      ) : (
-        <MarkButtons waiting={waiting} onMark={answer} />
-      )}
+      {takesMarks && <Marks />}
+      {!compact && <PracticeModes />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  study: {gap: 4},
-  practice: {gap: 10, paddingBottom: 6},
+  tight: {gap: 4},
+  loose: {gap: 10, paddingBottom: 6},
   show: {minHeight: RATING_HEIGHT},
 });
 

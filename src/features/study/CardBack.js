@@ -1,71 +1,122 @@
+import {useNavigation} from '@react-navigation/native';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import AppText from '../../components/ui/AppText';
 import CardTools from '../../components/card/CardTools';
-import WordFacts from '../../components/words/WordFacts';
 import Headword from '../../components/card/Headword';
-import {kindOf} from '../../domain/words';
+import AppText from '../../components/ui/AppText';
+import IconButton from '../../components/ui/IconButton';
+import FormTable from '../../components/words/FormTable';
+import Letters from '../../components/words/Letters';
+import WordFacts from '../../components/words/WordFacts';
+import {wordClassOf} from '../../domain/words';
 import {ANNOUNCED} from '../../services/screenReader';
-
-// Longer questions scroll with the answer, so that they cannot crowd it out.
-const FITS_TOP_LINE = 28;
+import GuideButton from './GuideButton';
+import {TypedLine, VerdictLine} from './Verdict';
 
 // On a small phone the end of a long card is out of sight, and the bar says so.
 const showScrollBar = view => {
   view?.flashScrollIndicators();
 };
 
-const CardBack = ({word, prompt}) => {
-  const {text, lang} = prompt.question;
-  const onTop = text.length <= FITS_TOP_LINE;
-  const question = (
-    <AppText
-      variant={onTop ? 'subhead' : 'body'}
-      tone="muted"
-      lang={lang}
-      center={!onTop}
-      testID="card-term"
-      style={styles.question}>
-      {text}
-    </AppText>
+const DetailsButton = ({word}) => {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="information-circle-outline"
+      label="Open the word"
+      testID="card-details"
+      onPress={() => navigation.navigate('WordDetail', {wordId: word.id})}
+    />
   );
+};
+
+/** The Italian leads, whichever side it is, with the other side under it. */
+const CardBack = ({card: {word, question}, verdict, compact}) => {
+  const {prompt, answer, person, rows} = question;
+  const sides = [
+    {...answer, testID: 'card-translation', ...(!verdict && ANNOUNCED)},
+    {...prompt, testID: 'card-term'},
+  ];
+  const [lead, {text, stress, ...under}] = answer.lang
+    ? sides
+    : sides.reverse();
   return (
     <>
-      <CardTools word={word} spoken={prompt.italian}>
-        {onTop && question}
-      </CardTools>
+      {!compact && (
+        <CardTools
+          word={word}
+          spoken={question.spoken}
+          actions={
+            <>
+              <GuideButton tense={question.tense} />
+              <DetailsButton word={word} />
+            </>
+          }>
+          {!rows && (
+            <AppText variant="caption" tone="muted" bold>
+              {wordClassOf(word)}
+            </AppText>
+          )}
+        </CardTools>
+      )}
       <ScrollView
         ref={showScrollBar}
         persistentScrollbar
         tabIndex={0}
-        contentContainerStyle={styles.body}>
-        <View style={styles.spare} />
-        <View style={styles.answer}>
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={[styles.body, compact && styles.compact]}>
+        <View style={styles.sides}>
+          {verdict && <VerdictLine verdict={verdict} />}
           <Headword
-            {...prompt.answer}
-            largest={word.present ? 34 : 40}
-            testID="card-translation"
-            {...ANNOUNCED}
+            {...lead}
+            marks={verdict?.marks.answer}
+            variant={compact ? 'figure' : 'headword'}
           />
-          {word.pos && !word.present && (
-            <AppText variant="caption" tone="muted" center>
-              {kindOf(word)}
+          {verdict && <TypedLine verdict={verdict} />}
+          <AppText variant={compact ? 'body' : 'title'} tone="muted" center>
+            <AppText
+              variant={compact ? 'body' : 'title'}
+              tone={answer.lang ? 'muted' : 'text'}
+              {...under}>
+              <Letters text={text} stress={stress} />
             </AppText>
-          )}
-          {!onTop && question}
+            {person && (
+              <>
+                {' · '}
+                <AppText
+                  variant={compact ? 'body' : 'title'}
+                  tone="muted"
+                  testID="card-person">
+                  {person}
+                </AppText>
+              </>
+            )}
+          </AppText>
         </View>
-        <WordFacts word={word} />
-        <View style={styles.spare} />
+        {rows ? (
+          <FormTable
+            label={question.label}
+            rows={rows}
+            chosenSlot={question.slot}
+            oneColumn
+          />
+        ) : (
+          <WordFacts word={word} />
+        )}
       </ScrollView>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  question: {maxWidth: '100%'},
-  body: {flexGrow: 1, paddingHorizontal: 2, paddingBottom: 12},
-  answer: {flexGrow: 1, paddingBottom: 8, justifyContent: 'center', gap: 2},
-  // Spare height is shared above and below, so the grammar stays near the answer.
-  spare: {flexGrow: 1},
+  body: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 18,
+    paddingHorizontal: 2,
+    paddingBottom: 20,
+  },
+  compact: {gap: 8, paddingBottom: 0},
+  sides: {gap: 2},
 });
 
 export default CardBack;

@@ -1,53 +1,51 @@
 import {StyleSheet, View} from 'react-native';
-import {useShallow} from 'zustand/react/shallow';
 import CardFront from '../../components/card/CardFront';
 import CardSurface from '../../components/card/CardSurface';
 import {ANNOUNCED} from '../../services/screenReader';
-import {useSessionStore} from '../../store/sessionStore';
+import {useSession} from '../../store/sessionStore';
 import CardBack from './CardBack';
-import {currentPrompt} from './currentPrompt';
 import Flip from './Flip';
+import GuideButton from './GuideButton';
 import Swipe from './Swipe';
 import useCardSounds from './useCardSounds';
 
-/** The answer is not mounted until the flip, so no frame and no screen reader can give it away. */
-const Flashcard = () => {
-  const view = useSessionStore(
-    useShallow(({session, card, mode, flipped}) => ({
-      session,
-      card,
-      mode,
-      flipped,
-    })),
-  );
-  const flip = useSessionStore(state => state.flip);
-  const rate = useSessionStore(state => state.rate);
-  const {session, card, flipped} = view;
-  const {practice} = session;
-  const prompt = currentPrompt(view);
-  useCardSounds(prompt, flipped, session);
+const TERM = {testID: 'card-term', ...ANNOUNCED};
+const PERSON = {testID: 'card-person'};
 
-  const front = {word: card, prompt, practice};
+/** The answer is not mounted until the flip, so no frame and no screen reader can give it away. */
+const Flashcard = ({compact}) => {
+  const card = useSession(state => state.card);
+  const flipped = useSession(state => state.flipped);
+  const verdict = useSession(state => state.verdict);
+  const step = useSession(state => state.session.steps.length);
+  const flip = useSession(state => state.flip);
+  const rate = useSession(state => state.rate);
+  useCardSounds(card.question, flipped, verdict, step);
+
+  const face = [styles.face, compact && styles.compact];
   return (
     <View style={styles.slot}>
-      <Swipe enabled={flipped} practice={practice} onRate={rate}>
+      <Swipe enabled={flipped} ratings={card.ratings} onRate={rate}>
         <Flip
           flipped={flipped}
           leavingFace={
-            <CardSurface style={styles.face}>
-              <CardFront {...front} />
+            <CardSurface style={face}>
+              <CardFront card={card} compact={compact} />
             </CardSurface>
           }>
           <CardSurface
             testID="card"
-            style={styles.face}
+            style={face}
             onPress={flipped ? undefined : flip}>
             {flipped ? (
-              <CardBack word={card} prompt={prompt} />
+              <CardBack card={card} verdict={verdict} compact={compact} />
             ) : (
               <CardFront
-                {...front}
-                termProps={{testID: 'card-term', ...ANNOUNCED}}
+                card={card}
+                compact={compact}
+                actions={<GuideButton tense={card.question.tense} />}
+                termProps={TERM}
+                personProps={PERSON}
                 onPress={flip}
               />
             )}
@@ -59,8 +57,9 @@ const Flashcard = () => {
 };
 
 const styles = StyleSheet.create({
-  slot: {flex: 1, maxHeight: 640},
+  slot: {flex: 1, maxHeight: 780},
   face: {flex: 1},
+  compact: {paddingVertical: 6},
 });
 
 export default Flashcard;

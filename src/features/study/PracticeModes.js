@@ -1,23 +1,32 @@
 import Choices from '../../components/ui/Choices';
-import {useSessionStore} from '../../store/sessionStore';
+import {useSession} from '../../store/sessionStore';
+import {useSettingsStore} from '../../store/settingsStore';
 
-const MODES = [
-  {value: 'forward', label: 'IT to EN', spokenLabel: 'Italian to English'},
-  {value: 'reverse', label: 'EN to IT', spokenLabel: 'English to Italian'},
-  {value: 'forms', label: 'Verb forms'},
-].map(mode => ({...mode, testID: `mode-${mode.value}`}));
+const MODES = {
+  forward: {label: 'IT to EN', spokenLabel: 'Italian to English'},
+  reverse: {label: 'EN to IT', spokenLabel: 'English to Italian'},
+  forms: {label: 'Verb forms'},
+};
 
-const PracticeModes = ({hasVerbs}) => {
-  const mode = useSessionStore(state => state.mode);
-  const setMode = useSessionStore(state => state.setMode);
+/** The directions in which the current card can be asked, where there is a choice. */
+const PracticeModes = () => {
+  const directions = useSession(state => state.card?.directions);
+  const direction = useSession(state => state.card?.direction);
+  const change = useSettingsStore(state => state.change);
   return (
-    <Choices
-      label="What to ask"
-      hideLabel
-      options={MODES.filter(({value}) => hasVerbs || value !== 'forms')}
-      value={mode}
-      onChange={setMode}
-    />
+    directions?.length > 1 && (
+      <Choices
+        label="What to ask"
+        hideLabel
+        options={directions.map(value => ({
+          ...MODES[value],
+          value,
+          testID: `mode-${value}`,
+        }))}
+        value={direction}
+        onChange={value => change('practiceDirection', value)}
+      />
+    )
   );
 };
 

@@ -1,31 +1,47 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/ui/AppText';
 import Row from '../../components/ui/Row';
-import {summaryOf} from '../../domain/session';
-import {FILLS} from '../../theme';
-import {ratingLook, ratingsOffered} from './ratingLook';
+import {FILLS, RATING_FILLS} from '../../theme';
 
-const RatingCounts = ({session}) => {
-  const {counts} = summaryOf(session);
+const MARKS = {
+  markMastered: 'marked mastered',
+  markLearning: 'marked learning',
+};
+
+/** `counts` of each action. The ratings, with their `labels`, show only where there were some. */
+const RatingCounts = ({counts, labels}) => {
+  const ratings = Object.keys(labels);
+  const marks = Object.keys(MARKS)
+    .filter(mark => counts[mark])
+    .map(mark => `${counts[mark]} ${MARKS[mark]}`);
   return (
-    <Row wrap gap={6} style={styles.counts}>
-      {ratingsOffered(session.practice).map(rating => {
-        const {label, fill} = ratingLook(rating, session.practice);
-        return (
-          <View
-            key={rating}
-            accessible
-            style={[styles.count, {borderColor: FILLS[fill]}]}>
-            <AppText variant="figure" testID={`count-${rating}`}>
-              {counts[rating]}
-            </AppText>
-            <AppText variant="caption" tone="muted" bold>
-              {label}
-            </AppText>
-          </View>
-        );
-      })}
-    </Row>
+    <>
+      {ratings.some(rating => counts[rating]) && (
+        <Row wrap gap={6} style={styles.counts}>
+          {ratings.map(rating => (
+            <View
+              key={rating}
+              accessible
+              style={[
+                styles.count,
+                {borderColor: FILLS[RATING_FILLS[rating]]},
+              ]}>
+              <AppText variant="figure" testID={`count-${rating}`}>
+                {counts[rating] ?? 0}
+              </AppText>
+              <AppText variant="caption" tone="muted" bold>
+                {labels[rating]}
+              </AppText>
+            </View>
+          ))}
+        </Row>
+      )}
+      {marks.length > 0 && (
+        <AppText bold center testID="count-marks">
+          {marks.join(' · ')}
+        </AppText>
+      )}
+    </>
   );
 };
 

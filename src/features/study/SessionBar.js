@@ -4,16 +4,16 @@ import AppText from '../../components/ui/AppText';
 import IconButton from '../../components/ui/IconButton';
 import Row from '../../components/ui/Row';
 import {canUndo, positionOf} from '../../domain/session';
-import {useSessionStore} from '../../store/sessionStore';
+import {modeOf} from '../../store/sessionModes';
+import {useSession} from '../../store/sessionStore';
 import {themed} from '../../theme';
 
 const SessionBar = () => {
   const styles = useStyles();
   const navigation = useNavigation();
-  const session = useSessionStore(state => state.session);
-  const undo = useSessionStore(state => state.undo);
+  const session = useSession(state => state.session);
+  const undo = useSession(state => state.undo);
   const {passed, total} = positionOf(session);
-  const {title} = session.scope;
   return (
     <Row gap={6} style={styles.bar}>
       <IconButton
@@ -30,7 +30,7 @@ const SessionBar = () => {
             numberOfLines={1}
             maxFontSizeMultiplier={1.5}
             style={styles.title}>
-            {session.practice ? `Practice · ${title}` : title}
+            {modeOf(session).titleOf(session.scope)}
           </AppText>
           <AppText
             tone="muted"
@@ -43,12 +43,14 @@ const SessionBar = () => {
         <View
           accessible
           role="progressbar"
-          aria-label="Words done"
+          aria-label="Cards done"
           aria-valuemin={0}
           aria-valuemax={total}
           aria-valuenow={passed}
           style={styles.track}>
-          <View style={[styles.done, {width: `${(100 * passed) / total}%`}]} />
+          <View
+            style={[styles.done, {width: `${(100 * passed) / (total || 1)}%`}]}
+          />
         </View>
       </View>
       <IconButton

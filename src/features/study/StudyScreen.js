@@ -1,53 +1,53 @@
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {useEffect, useState} from 'react';
+import {takePrepared} from '../../components/hooks/useStartStudy';
+import EmptyState from '../../components/ui/EmptyState';
+import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
-import {useSessionStore} from '../../store/sessionStore';
-import {SIZE} from '../../theme';
-import AnswerControls from './AnswerControls';
-import Flashcard from './Flashcard';
-import SessionBar from './SessionBar';
-import SessionNotice from './SessionNotice';
-import Summary from './Summary';
-import useStudyKeys from './useStudyKeys';
+import {loadRoutePlan} from '../../store/plans';
+import {SessionContext, createSessionStore} from '../../store/sessionStore';
+import Session from './Session';
 
-// A phone on its side has no height for buttons under the card.
-const STACKED_FROM = 480;
+const opened = ({plan, flipped}) =>
+  plan.word ? {store: createSessionStore(plan, flipped)} : {isEmpty: true};
 
-const StudyScreen = () => {
-  const ended = useSessionStore(state => !state.card || state.stopped);
-  const {width, height} = useWindowDimensions();
-  const sideways = height < STACKED_FROM && width > height;
-  useStudyKeys();
+/** Opens the session that its route names. Later ones, begun from the summary, replace it in the store. */
+const StudyScreen = ({route}) => {
+  const [{store, isEmpty, error}, setState] = useState(() => {
+    const prepared = takePrepared();
+    return prepared ? opened(prepared) : {};
+  });
+  const isLoading = !store && !isEmpty && !error;
+
+  useEffect(() => {
+    if (isLoading) {
+      loadRoutePlan(route.params, Date.now())
+        .then(plan => opened({plan}))
+        .then(setState, failure => setState({error: failure}));
+    }
+  }, [isLoading, route.params]);
+  useEffect(() => store?.getState().watch(), [store]);
+
+  if (store) {
+    return (
+      <SessionContext value={store}>
+        <Session />
+      </SessionContext>
+    );
+  }
   return (
-    <Screen fixed wide={sideways}>
-      <SessionBar />
-      <SessionNotice />
-      {ended ? (
-        <Summary />
+    <Screen fixed title={isLoading ? undefined : 'Study'}>
+      {isEmpty ? (
+        <EmptyState
+          icon="checkmark"
+          fill="green"
+          title="Nothing to study here"
+          message="Go back and choose a topic or a list."
+        />
       ) : (
-        <GestureHandlerRootView
-          style={[styles.table, sideways && styles.sideways]}>
-          <Flashcard />
-          <View style={sideways && styles.side}>
-            <AnswerControls />
-          </View>
-        </GestureHandlerRootView>
+        <QueryFallback error={error} retry={() => setState({})} />
       )}
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  table: {
-    flex: 1,
-    justifyContent: 'center',
-    gap: 14,
-    paddingHorizontal: SIZE.gutter,
-    paddingTop: 12,
-    paddingBottom: 6,
-  },
-  sideways: {flexDirection: 'row', paddingBottom: 12},
-  side: {width: '42%', justifyContent: 'center'},
-});
 
 export default StudyScreen;

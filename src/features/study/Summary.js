@@ -1,30 +1,38 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useCallback, useMemo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import AppText from '../../components/ui/AppText';
 import Bubble from '../../components/ui/Bubble';
 import Button from '../../components/ui/Button';
 import Panel from '../../components/ui/Panel';
 import Row from '../../components/ui/Row';
-import {useSessionStore} from '../../store/sessionStore';
-import {useSettingsStore} from '../../store/settingsStore';
+import {summaryOf} from '../../domain/summary';
+import {modeOf} from '../../store/sessionModes';
+import {useSession} from '../../store/sessionStore';
 import {useLiveQuery} from '../../store/useLiveQuery';
 import {SIZE} from '../../theme';
 import {loadEnding} from './loadEnding';
 import NextSteps from './NextSteps';
 import RatingCounts from './RatingCounts';
+import RecallOffer from './RecallOffer';
 import SummaryWords from './SummaryWords';
+
+const LISTS = {
+  mastered: 'Newly mastered',
+  missed: 'Missed',
+  firstSight: 'New, worth another look',
+};
 
 const Summary = () => {
   const navigation = useNavigation();
-  const session = useSessionStore(state => state.session);
-  const stopped = useSessionStore(state => state.stopped);
-  const waiting = useSessionStore(state => !state.settled);
-  const level = useSettingsStore(state => state.levelFilter);
+  const session = useSession(state => state.session);
+  const stopped = useSession(state => state.stopped);
+  const waiting = useSession(state => !state.settled);
+  const summary = useMemo(() => summaryOf(session), [session]);
   const {data: ending} = useLiveQuery(
-    useCallback(now => loadEnding(session, level, now), [session, level]),
+    useCallback(now => loadEnding(session, summary, now), [session, summary]),
   );
-  const finished = session.practice ? 'Practice done' : 'Session done';
+  const {doneTitle, labels} = modeOf(session);
   return (
     <View testID="summary" style={styles.summary}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
@@ -35,19 +43,32 @@ const Summary = () => {
             size={60}
           />
           <AppText variant="title" center role="heading" aria-level={2}>
-            {stopped ? 'A good place to stop' : finished}
+            {stopped ? 'A good place to stop' : doneTitle}
           </AppText>
-          <RatingCounts session={session} />
+          <RatingCounts counts={summary.counts} labels={labels} />
           <AppText tone="muted" center testID="next-review">
             {ending?.outlook}
           </AppText>
         </Panel>
-        <SummaryWords title="Newly mastered" words={ending?.mastered} />
-        <SummaryWords title="Missed" words={ending?.missed} />
+        <RecallOffer isReady={ending?.offersRecall} />
+        {ending &&
+          Object.entries(LISTS).map(([list, title]) => (
+            <SummaryWords
+              key={list}
+              title={title}
+              answers={summary[list]}
+              words={ending.words}
+            />
+          ))}
       </ScrollView>
       <Row wrap style={styles.footer}>
         {ending && (
-          <NextSteps ending={ending} waiting={waiting} style={styles.action} />
+          <NextSteps
+            ending={ending}
+            unknown={[...summary.missed, ...summary.firstSight]}
+            waiting={waiting}
+            style={styles.action}
+          />
         )}
         <Button
           label="Done"

@@ -1,24 +1,37 @@
 import AppText from '../../components/ui/AppText';
 import Labelled from '../../components/ui/Labelled';
 import Panel from '../../components/ui/Panel';
+import {questionOf} from '../../domain/cards/questions';
 import {frontOf} from '../../domain/words';
+import {LISTED} from './loadEnding';
 
-const SHOWN = 30;
+const lineOf = (word, {kind, slot}) => {
+  if (!slot) {
+    return {title: frontOf(word), detail: word.translation};
+  }
+  const {answer, person, label} = questionOf(word, kind, {slot});
+  return {title: answer.text, detail: [word.term, person, label].join(' · ')};
+};
 
-const SummaryWords = ({title, words = []}) =>
-  words.length > 0 && (
-    <Panel title={`${title}: ${words.length}`}>
-      {words.slice(0, SHOWN).map(word => (
-        <Labelled
-          key={word.id}
-          variant="body"
-          lang="it"
-          title={frontOf(word)}
-          detail={word.translation}
-        />
-      ))}
-      {words.length > SHOWN && (
-        <AppText tone="muted">and {words.length - SHOWN} more</AppText>
+/** The cards of `answers`, whose `words` have been read. */
+const SummaryWords = ({title, answers, words}) =>
+  answers.length > 0 && (
+    <Panel title={`${title}: ${answers.length}`}>
+      {answers.slice(0, LISTED).map(answer => {
+        const word = words.find(({id}) => id === answer.wordId);
+        return (
+          word && (
+            <Labelled
+              key={word.id + answer.kind}
+              variant="body"
+              lang="it"
+              {...lineOf(word, answer)}
+            />
+          )
+        );
+      })}
+      {answers.length > LISTED && (
+        <AppText tone="muted">and {answers.length - LISTED} more</AppText>
       )}
     </Panel>
   );

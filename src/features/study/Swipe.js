@@ -8,14 +8,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import AppText from '../../components/ui/AppText';
-import {FILLS, RADIUS} from '../../theme';
-import {ratingLook} from './ratingLook';
+import {FILLS, RADIUS, RATING_FILLS} from '../../theme';
 
 const RATES_AT = 90;
 const FLICK_SECONDS = 0.08;
 
-const Stamp = ({rating, practice, drag}) => {
-  const look = ratingLook(rating, practice);
+const Stamp = ({rating, label, drag}) => {
+  const fill = FILLS[RATING_FILLS[rating]];
   const direction = rating === 'good' ? 1 : -1;
   const shown = useAnimatedStyle(() => ({
     opacity: Math.max(0, Math.min(1, (drag.value * direction) / RATES_AT)),
@@ -28,21 +27,21 @@ const Stamp = ({rating, practice, drag}) => {
         StyleSheet.absoluteFill,
         styles.stamp,
         direction < 0 && styles.trailing,
-        {borderColor: FILLS[look.fill]},
+        {borderColor: fill},
         shown,
       ]}>
       <AppText
         variant="figure"
         tone="onFill"
-        style={[styles.label, {backgroundColor: FILLS[look.fill]}]}>
-        {look.label}
+        style={[styles.label, {backgroundColor: fill}]}>
+        {label}
       </AppText>
     </Animated.View>
   );
 };
 
 /** Right is Good and left is Again. The rating shows as the card moves. */
-const Swipe = ({enabled, practice, onRate, children}) => {
+const Swipe = ({enabled, ratings, onRate, children}) => {
   const drag = useSharedValue(0);
   const [dragging, setDragging] = useState(false);
 
@@ -82,7 +81,7 @@ const Swipe = ({enabled, practice, onRate, children}) => {
             <Stamp
               key={rating}
               rating={rating}
-              practice={practice}
+              label={ratings.find(each => each.rating === rating).label}
               drag={drag}
             />
           ))}

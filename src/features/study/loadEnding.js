@@ -1,28 +1,39 @@
 import {suggestedTopics} from '../../content';
-import {loadHome} from '../../db/overview';
-import {loadPlan} from '../../db/plans';
+import {loadCandidates} from '../../db/candidates';
+import {loadHasInterval} from '../../db/overview';
 import {loadWords} from '../../db/words';
+import {KINDS} from '../../domain/cards';
 import {describeDue} from '../../domain/days';
+import {planStudy} from '../../domain/planning';
 import {chosenScope, topicScope} from '../../domain/scopes';
-import {summaryOf} from '../../domain/session';
-import {countOf} from '../../domain/text';
+import {countOf, formatCount} from '../../domain/text';
+import {runQuery} from '../../store/queries';
+import {useSettingsStore} from '../../store/settingsStore';
+import {loadHome} from '../../store/unfinished';
+
+export const LISTED = 30;
+
+const describeLap = ({passed, practice: {doneBefore, total}}) =>
+  total > passed
+    ? `${formatCount(doneBefore + passed)} of ${countOf(total, 'word')} right so far. `
+    : '';
 
 const outlookOf = (session, {due, nextDueAt}, now) => {
   if (session.practice) {
-    return 'Practice changes no review dates.';
+    return `${describeLap(session)}Practice changes no review dates.`;
   }
   if (due > 0) {
-    return `${countOf(due, 'word')} still due.`;
+    return `${countOf(due, 'card')} still due.`;
   }
   return nextDueAt === null
     ? null
     : `Next review ${describeDue(nextDueAt, now)}.`;
 };
 
-/** The first of `scopes` with new words to learn today, as {scope, count}. */
-const findNewWords = async (scopes, now) => {
+/** The first of `scopes` with new cards to learn today, as {scope, count}. */
+const findNewCards = async (scopes, now) => {
   for (const scope of scopes) {
-    const {newCount} = await loadPlan(scope, now);
+    const {newCount} = planStudy(await loadCandidates(scope, now), now);
     if (newCount > 0) {
       return {scope, count: newCount};
     }
@@ -30,20 +41,38 @@ const findNewWords = async (scopes, now) => {
   return null;
 };
 
+const canOfferRecall = async () => {
+  const {recallOffered, activeKinds} = useSettingsStore.getState();
+  return (
+    !recallOffered &&
+    !activeKinds.includes('recall') &&
+    loadHasInterval(KINDS.recall.followsMeaning)
+  );
+};
+
 /** What the summary shows beyond its counts, and what there is to do next. */
-export const loadEnding = async (session, level, now) => {
-  const {missed, mastered} = summaryOf(session);
-  const {counts, allowance, recentTopicIds, staleAt} = await loadHome(now);
+export const loadEnding = async (session, summary, now) => {
+  // Home is where Done leads, and then has its figures ready.
+  const {data: home, error} = await runQuery(loadHome);
+  if (error) {
+    throw error;
+  }
+  const {scope} = session;
+  const {levelFilter} = useSettingsStore.getState();
+  const topics = home.allowance > 0 ? suggestedTopics(home.recentIds) : [];
   const scopes = [
-    ...(['topic', 'list'].includes(session.scope.kind) ? [session.scope] : []),
-    ...suggestedTopics(recentTopicIds).map(topic => topicScope(topic, level)),
+    ...(['topic', 'list', 'deck'].includes(scope.kind) ? [scope] : []),
+    ...topics.map(topic => topicScope(topic, levelFilter)),
   ];
+  const listedIds = [summary.missed, summary.firstSight, summary.mastered]
+    .flatMap(answers => answers.slice(0, LISTED))
+    .map(answer => answer.wordId);
   return {
-    missed: await loadWords(chosenScope(missed)),
-    mastered: await loadWords(chosenScope(mastered)),
-    outlook: outlookOf(session, counts, now),
-    due: counts.due,
-    newWords: allowance > 0 && (await findNewWords(scopes, now)),
-    staleAt,
+    words: await loadWords(chosenScope(listedIds)),
+    outlook: outlookOf(session, home.counts, now),
+    due: home.counts.due,
+    newCards: home.counts.due === 0 && (await findNewCards(scopes, now)),
+    offersRecall: await canOfferRecall(),
+    staleAt: home.staleAt,
   };
 };

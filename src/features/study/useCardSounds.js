@@ -1,15 +1,19 @@
 import {useEffect} from 'react';
-import {speakableText} from '../../domain/prompts';
 import {announce, isScreenReaderOn} from '../../services/screenReader';
 import {stopSpeaking} from '../../services/speech';
 import {useSettingsStore} from '../../store/settingsStore';
 import {say} from '../../store/voiceStore';
 
 /** Announces each side once, auto-plays the Italian, and falls silent when `step` changes. */
-const useCardSounds = (prompt, flipped, step) => {
+const useCardSounds = (question, flipped, verdict, step) => {
   const autoPlay = useSettingsStore(state => state.autoPlay);
-  const {text} = flipped ? prompt.answer : prompt.question;
-  const italian = speakableText(prompt, flipped);
+  const {label, prompt, person, answer} = question;
+  const text = (
+    flipped ? [verdict?.message, answer.text] : [label, prompt.text, person]
+  )
+    .filter(Boolean)
+    .join(', ');
+  const italian = flipped ? question.spoken : question.spokenFirst;
 
   useEffect(() => {
     announce(text);

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import Choices from '../../components/ui/Choices';
-import {LEVELS} from '../../domain/planning';
+import {LEVELS} from '../../domain/words';
 import {useSetting} from '../../store/settingsStore';
 
 const OPTIONS = [null, ...LEVELS].map(level => ({

@@ -1,54 +1,58 @@
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
-import AppText from '../../components/ui/AppText';
-import Button from '../../components/ui/Button';
 import CardFront from '../../components/card/CardFront';
 import CardSurface from '../../components/card/CardSurface';
+import LimitButton from '../../components/card/LimitButton';
+import useStartStudy from '../../components/hooks/useStartStudy';
+import AppText from '../../components/ui/AppText';
+import Button from '../../components/ui/Button';
 import Row from '../../components/ui/Row';
-import {loadPracticePlan} from '../../db/plans';
-import {describePlan} from '../../domain/descriptions';
-import {promptFor} from '../../domain/prompts';
-import {useStartStudy} from '../../store/useStartStudy';
+import {describeChoice, describePlan} from '../../domain/descriptions';
+import {peekQuery} from '../../store/queries';
 
 /** The session's first card. A tap flips it and carries on in Study. */
-const LiveCard = ({plan, latestPlan}) => {
+const LiveCard = ({plan, card, loadLatest}) => {
   const {height} = useWindowDimensions();
   const startStudy = useStartStudy();
-  const {card, session} = plan;
-  const startLabel = session.steps.length > 0 ? 'Continue' : 'Start';
-  const handleFlip = () => startStudy(latestPlan(), true);
+  const {session, rest} = plan;
+  const startLabel = session.savedSteps > 0 ? 'Continue' : 'Start';
+  // A plan that has just gone stale is not handed over, and Study loads its own.
+  const open = flipped =>
+    startStudy(session.scope, {plan: peekQuery(loadLatest)?.data, flipped});
+  const handleFlip = () => open(true);
   return (
     <View style={styles.live}>
       <CardSurface
         testID="first-card"
         style={{minHeight: Math.min(340, height / 3)}}
         onPress={handleFlip}>
-        <CardFront
-          word={card}
-          prompt={promptFor(card)}
-          practice={session.practice}
-          onPress={handleFlip}
-        />
+        <CardFront card={card} onPress={handleFlip} />
       </CardSurface>
       <AppText variant="caption" tone="muted" center testID="plan">
         {describePlan(plan)}
       </AppText>
       <Row wrap gap={10}>
         <Button
-          label={session.practice ? 'Start practice' : startLabel}
+          label={rest ? 'Start practice' : startLabel}
           testID="start"
           style={styles.start}
-          onPress={() => startStudy(latestPlan())}
+          onPress={() => open(false)}
         />
-        {!session.practice && (
+        {!rest && (
           <Button
             kind="outline"
             label="Practise"
             testID="practise"
             style={styles.practise}
-            onPress={() => startStudy(loadPracticePlan(session.scope))}
+            onPress={() => startStudy(session.scope, {practice: true})}
           />
         )}
       </Row>
+      {!rest && (
+        <AppText variant="caption" tone="muted" center>
+          {describeChoice(startLabel)}
+        </AppText>
+      )}
+      {rest?.isAtLimit && <LimitButton />}
     </View>
   );
 };

@@ -1,13 +1,15 @@
 import {useCallback, useDeferredValue, useMemo} from 'react';
 import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
+import Button from '../../components/ui/Button';
 import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
 import WordList from '../../components/words/WordList';
 import WordRow from '../../components/words/WordRow';
 import {topicById} from '../../content';
-import {loadPlan} from '../../db/plans';
+import {loadPlan} from '../../store/plans';
 import {loadWords} from '../../db/words';
 import {topicScope} from '../../domain/scopes';
+import {currentCardOf} from '../../store/sessionModes';
 import {useSettingsStore} from '../../store/settingsStore';
 import {useLiveQuery} from '../../store/useLiveQuery';
 import {SIZE} from '../../theme';
@@ -15,27 +17,47 @@ import LiveCard from './LiveCard';
 
 const TWO_PANES_FROM = 800;
 
-const TopicDetailScreen = ({route}) => {
+const TopicDetailScreen = ({navigation, route}) => {
   const {topicId} = route.params;
   const level = useSettingsStore(state => state.levelFilter);
   const scope = useMemo(
     () => topicScope(topicById(topicId), level),
     [topicId, level],
   );
-  const plan = useLiveQuery(useCallback(now => loadPlan(scope, now), [scope]));
+  const loadTopicPlan = useCallback(now => loadPlan(scope, now), [scope]);
+  const plan = useLiveQuery(loadTopicPlan);
+  const card = useMemo(
+    () => plan.data && currentCardOf(plan.data),
+    [plan.data],
+  );
   const words = useLiveQuery(useCallback(() => loadWords(scope), [scope]));
   // The card is drawn first, and the rows in a later frame.
   const rows = useDeferredValue(words.data);
   const {width, height} = useWindowDimensions();
   const twoPanes = width >= TWO_PANES_FROM && width > height;
 
-  const liveCard = plan.data?.card ? (
-    <LiveCard plan={plan.data} latestPlan={plan.latest} />
+  const liveCard = card ? (
+    <LiveCard plan={plan.data} card={card} loadLatest={loadTopicPlan} />
   ) : (
     <QueryFallback {...plan} />
   );
   return (
-    <Screen title={scope.title} fixed wide={twoPanes}>
+    <Screen
+      title={scope.title}
+      fixed
+      wide={twoPanes}
+      actions={
+        topicId === 'verbs' && (
+          <Button
+            small
+            icon="grid"
+            label="Conjugate"
+            testID="conjugate"
+            style={styles.conjugate}
+            onPress={() => navigation.navigate('Conjugate')}
+          />
+        )
+      }>
       <View style={styles.panes}>
         {twoPanes && (
           <ScrollView
@@ -53,7 +75,11 @@ const TopicDetailScreen = ({route}) => {
               <WordRow
                 word={word}
                 onOpen={onOpen}
-                concealed={!searching && word.id === plan.data?.card?.id}
+                asked={
+                  !searching && word.id === card?.word.id
+                    ? card.question.prompt
+                    : undefined
+                }
               />
             )}
           />
@@ -66,6 +92,7 @@ const TopicDetailScreen = ({route}) => {
 const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row'},
   pane: {flex: 1},
+  conjugate: {marginRight: 10},
   cardPane: {padding: SIZE.gutter, paddingTop: 4},
 });
 

@@ -1,11 +1,16 @@
 import {useCallback} from 'react';
 import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
+import TileGrid from '../../components/ui/TileGrid';
+import {TOPICS} from '../../content';
 import {loadTopicTotals} from '../../db/overview';
 import {useSettingsStore} from '../../store/settingsStore';
 import {useLiveQuery} from '../../store/useLiveQuery';
 import LevelFilter from './LevelFilter';
-import TopicTiles from './TopicTiles';
+import TopicTile from './TopicTile';
+
+// These divide twenty, so the last row is full.
+const COLUMN_COUNTS = [4, 2];
 
 const TopicsScreen = () => {
   const level = useSettingsStore(state => state.levelFilter);
@@ -16,7 +21,15 @@ const TopicsScreen = () => {
     <Screen title="Topics" tab>
       <LevelFilter />
       {totals.data ? (
-        <TopicTiles totals={totals.data} />
+        <TileGrid columnCounts={COLUMN_COUNTS}>
+          {TOPICS.map(topic => (
+            <TopicTile
+              key={topic.id}
+              topic={topic}
+              {...totals.data[topic.id]}
+            />
+          ))}
+        </TileGrid>
       ) : (
         <QueryFallback {...totals} />
       )}

@@ -20,7 +20,6 @@ const OwnWordActions = ({word}) => {
         }
       },
     });
-  const {id, term, translation, listId} = word;
   return (
     <>
       <IconButton
@@ -29,8 +28,7 @@ const OwnWordActions = ({word}) => {
         testID="edit-word"
         onPress={() =>
           navigation.navigate('WordForm', {
-            listId,
-            word: {id, term, translation},
+            wordId: word.id,
           })
         }
       />

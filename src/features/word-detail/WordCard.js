@@ -1,34 +1,33 @@
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/ui/AppText';
 import CardSurface from '../../components/card/CardSurface';
 import CardTools from '../../components/card/CardTools';
-import WordFacts from '../../components/words/WordFacts';
 import Headword from '../../components/card/Headword';
+import AppText from '../../components/ui/AppText';
 import StatusBadge from '../../components/words/StatusBadge';
-import {frontOf, kindOf} from '../../domain/words';
+import WordFacts from '../../components/words/WordFacts';
+import {questionOf} from '../../domain/cards/questions';
+import {wordClassOf} from '../../domain/words';
 
-const WordCard = ({word}) => (
-  <CardSurface style={styles.card}>
-    <CardTools word={word} spoken={frontOf(word)}>
-      <StatusBadge status={word.status} testID="word-status" />
-      <AppText variant="caption" tone="muted" bold>
-        {kindOf(word)}
-      </AppText>
-    </CardTools>
-    <View style={styles.meaning}>
-      <Headword
-        text={frontOf(word)}
-        lang="it"
-        largest={40}
-        testID="word-term"
-      />
-      <AppText variant="title" tone="muted" center testID="word-translation">
-        {word.translation}
-      </AppText>
-    </View>
-    <WordFacts word={word} full />
-  </CardSurface>
-);
+const WordCard = ({word}) => {
+  const {prompt, spoken} = questionOf(word, 'meaning');
+  return (
+    <CardSurface style={styles.card}>
+      <CardTools word={word} spoken={spoken}>
+        <StatusBadge status={word.status} testID="word-status" />
+        <AppText variant="caption" tone="muted" bold>
+          {wordClassOf(word)}
+        </AppText>
+      </CardTools>
+      <View style={styles.meaning}>
+        <Headword {...prompt} testID="word-term" />
+        <AppText variant="title" tone="muted" center testID="word-translation">
+          {word.translation}
+        </AppText>
+      </View>
+      <WordFacts word={word} withoutTenses />
+    </CardSurface>
+  );
+};
 
 const styles = StyleSheet.create({
   card: {paddingBottom: 24},

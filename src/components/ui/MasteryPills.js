@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/ui/AppText';
-import Row from '../../components/ui/Row';
+import AppText from './AppText';
+import Row from './Row';
 import {themed} from '../../theme';
 
 const PILL_STARTS = [0, 20, 40, 60, 80];

@@ -1,24 +1,21 @@
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
-import {TOPICS} from '../../content';
 import {SIZE} from '../../theme';
-import TopicTile from './TopicTile';
 
 const TILE_WIDTH = 140;
-// These divide twenty, so the last row is full.
-const COLUMN_COUNTS = [4, 2];
 
-const TopicTiles = ({totals}) => {
+/** Lays its keyed children out in the first of `columnCounts` that fits, or else in one column. */
+const TileGrid = ({columnCounts, children}) => {
   const {width, fontScale} = useWindowDimensions();
   const room = Math.min(width, SIZE.tab) - 2 * SIZE.gutter;
   const columns =
-    COLUMN_COUNTS.find(count => count * TILE_WIDTH * fontScale <= room) ?? 1;
+    columnCounts.find(count => count * TILE_WIDTH * fontScale <= room) ?? 1;
   return (
     <View style={styles.grid}>
-      {TOPICS.map(topic => (
+      {children.map(tile => (
         <View
-          key={topic.id}
+          key={tile.key}
           style={[styles.cell, {width: `${100 / columns}%`}]}>
-          <TopicTile topic={topic} {...totals[topic.id]} />
+          {tile}
         </View>
       ))}
     </View>
@@ -30,4 +27,4 @@ const styles = StyleSheet.create({
   cell: {padding: 5},
 });
 
-export default TopicTiles;
+export default TileGrid;

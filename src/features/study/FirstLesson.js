@@ -1,0 +1,42 @@
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/ui/AppText';
+import {useSession} from '../../store/sessionStore';
+
+// The front and the back of a learner's first three cards.
+const LINES = [
+  [
+    'Think what it means, then flip the card.',
+    'Again if you did not know it. Otherwise say how hard it was to remember.',
+  ],
+  [
+    'Mark mastered is for a word that you already know well.',
+    'A new word comes back in 1 day whichever you choose. Easy ones soon wait longer.',
+  ],
+  [
+    'Again brings a word back in a moment, until you have it.',
+    'Each button says when the word comes back.',
+  ],
+];
+
+const FirstLesson = () => {
+  const line = useSession(
+    ({session, card, flipped}) =>
+      card?.takesMarks &&
+      LINES[session.earlierRatings + session.steps.length]?.[Number(flipped)],
+  );
+  return (
+    line && (
+      <View style={styles.lesson}>
+        <AppText variant="caption" tone="muted" center testID="first-lesson">
+          {line}
+        </AppText>
+      </View>
+    )
+  );
+};
+
+const styles = StyleSheet.create({
+  lesson: {minHeight: 48, justifyContent: 'center', paddingBottom: 8},
+});
+
+export default FirstLesson;

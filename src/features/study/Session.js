@@ -1,0 +1,73 @@
+import {useState} from 'react';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import Screen from '../../components/ui/Screen';
+import {useSession} from '../../store/sessionStore';
+import {SIZE} from '../../theme';
+import AnswerControls from './AnswerControls';
+import FirstLesson from './FirstLesson';
+import Flashcard from './Flashcard';
+import SessionBar from './SessionBar';
+import SessionNotice from './SessionNotice';
+import Summary from './Summary';
+import useStudyKeys from './useStudyKeys';
+
+// A phone on its side has no height for buttons under the card.
+const STACKED_FROM = 480;
+// Under these heights, which a keyboard leaves, a card shows only its question or its verdict.
+const COMPACT_UNDER = {stacked: 420, sideways: 260};
+
+const Session = () => {
+  const ended = useSession(state => !state.card || state.stopped);
+  const {width, height} = useWindowDimensions();
+  const sideways = height < STACKED_FROM && width > STACKED_FROM;
+  const takesTyping = useSession(state => Boolean(state.card?.question.typed));
+  const [isShort, setIsShort] = useState(false);
+  const compact = isShort && takesTyping;
+  const handleLayout = ({nativeEvent: {layout}}) =>
+    setIsShort(
+      layout.height < COMPACT_UNDER[sideways ? 'sideways' : 'stacked'],
+    );
+  useStudyKeys();
+  return (
+    <Screen fixed wide={sideways}>
+      <SessionBar />
+      <View style={styles.fill} onLayout={handleLayout}>
+        <SessionNotice compact={compact} />
+        {ended ? (
+          <Summary />
+        ) : (
+          <GestureHandlerRootView
+            style={[
+              styles.table,
+              sideways && styles.sideways,
+              compact && styles.compact,
+            ]}>
+            <Flashcard compact={compact} />
+            <View style={sideways && styles.side}>
+              <FirstLesson />
+              <AnswerControls compact={compact} />
+            </View>
+          </GestureHandlerRootView>
+        )}
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  table: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: 14,
+    paddingHorizontal: SIZE.gutter,
+    paddingTop: 12,
+    paddingBottom: 6,
+  },
+  sideways: {flexDirection: 'row', paddingBottom: 12},
+  compact: {gap: 6, paddingTop: 4, paddingBottom: 4},
+  side: {width: '42%', justifyContent: 'center'},
+});
+
+export default Session;

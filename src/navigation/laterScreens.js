@@ -1,0 +1,23 @@
+// Every screen but Home, under the name of its route. On the web they arrive as one file just after
+// Home has drawn. Each feature starts up, with its libraries, when one of its screens is first used.
+export {CatalogScreen as Catalog} from '../features/catalog';
+export {
+  ConjugateScreen as Conjugate,
+  DrillScreen as Drill,
+  TenseGuideScreen as TenseGuide,
+} from '../features/conjugate';
+export {ImportScreen as Import} from '../features/import';
+export {
+  ListEditorScreen as ListEditor,
+  ListFormScreen as ListForm,
+  ListsScreen as Lists,
+  WordFormScreen as WordForm,
+} from '../features/lists';
+export {SettingsScreen as Settings} from '../features/settings';
+export {StatsScreen as Stats} from '../features/stats';
+export {StudyScreen as Study} from '../features/study';
+export {
+  TopicDetailScreen as TopicDetail,
+  TopicsScreen as Topics,
+} from '../features/topics';
+export {WordDetailScreen as WordDetail} from '../features/word-detail';
