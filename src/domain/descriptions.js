@@ -49,7 +49,7 @@ export const describePlan = ({session, dueCount, newCount, rest}) => {
 
 /** How the button that studies differs from Practise. */
 export const describeChoice = studyLabel =>
-  `${studyLabel} plans your reviews. Practise changes nothing.`;
+  `${studyLabel} schedules reviews. Practise schedules nothing.`;
 
 /** "A2 · 24 words". */
 export const describeList = ({level, count}) =>

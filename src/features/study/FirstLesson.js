@@ -18,12 +18,20 @@ const LINES = [
   ],
 ];
 
+const STRESS = 'A line under a vowel shows where the stress falls.';
+
+const lineFor = ({session, card, flipped}) => {
+  const index = session.earlierRatings + session.steps.length;
+  if (!card?.takesMarks || !LINES[index]) {
+    return null;
+  }
+  const [front, back] = LINES[index];
+  const explainsStress = index !== 1 && card.question.prompt.stress.length > 0;
+  return flipped ? back : (explainsStress && STRESS) || front;
+};
+
 const FirstLesson = () => {
-  const line = useSession(
-    ({session, card, flipped}) =>
-      card?.takesMarks &&
-      LINES[session.earlierRatings + session.steps.length]?.[Number(flipped)],
-  );
+  const line = useSession(lineFor);
   return (
     line && (
       <View style={styles.lesson}>

@@ -47,9 +47,9 @@ const LiveCard = ({plan, card, loadLatest}) => {
           />
         )}
       </Row>
-      {!rest && (
+      {!rest && session.savedSteps === 0 && (
         <AppText variant="caption" tone="muted" center>
-          {describeChoice(startLabel)}
+          {describeChoice('Start')}
         </AppText>
       )}
       {rest?.isAtLimit && <LimitButton />}

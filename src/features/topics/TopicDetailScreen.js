@@ -49,6 +49,7 @@ const TopicDetailScreen = ({navigation, route}) => {
       actions={
         topicId === 'verbs' && (
           <Button
+            kind="outline"
             small
             icon="grid"
             label="Conjugate"

@@ -3,6 +3,7 @@ import CardSurface from '../../components/card/CardSurface';
 import CardTools from '../../components/card/CardTools';
 import Headword from '../../components/card/Headword';
 import AppText from '../../components/ui/AppText';
+import Note from '../../components/words/Note';
 import StatusBadge from '../../components/words/StatusBadge';
 import WordFacts from '../../components/words/WordFacts';
 import {questionOf} from '../../domain/cards/questions';
@@ -25,12 +26,15 @@ const WordCard = ({word}) => {
         </AppText>
       </View>
       <WordFacts word={word} withoutTenses />
+      {prompt.stress.length > 0 && (
+        <Note text="The underlined vowel is stressed." />
+      )}
     </CardSurface>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {paddingBottom: 24},
+  card: {gap: 4, paddingBottom: 24},
   meaning: {paddingBottom: 20},
 });
 
