@@ -81,7 +81,7 @@ const entrySchema = z.discriminatedUnion('pos', [
     negated: flag(true),
     compound: flag(false),
     progressive: flag(false),
-    imperative: flag([false, 'negative']),
+    imperative: flag([false, 'negative', 'affirmative']),
     preposition: z
       .enum(['a', 'di', 'da', 'in', 'con', 'su', 'per', 'contro'])
       .optional(),

@@ -13,7 +13,8 @@ import {
   spell,
 } from './endings.js';
 
-const withVariant = (usual, variant) => (variant ? [usual, variant] : [usual]);
+const withVariant = (usual, variants) =>
+  variants ? [...new Set([usual].concat(variants))] : [usual];
 
 const present = (parts, person) => ({
   spellings: withVariant(

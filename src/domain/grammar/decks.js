@@ -24,13 +24,23 @@ const needsLearning = tables =>
       auxiliary === 'essere' || rows.some(row => row.irregular),
   );
 
+/** "fare colazione" has nothing to teach that fare does not. */
+const repeatsItsVerb = ({term}, terms) => {
+  const [head, ...rest] = term.split(' ');
+  return rest.length > 0 && (terms.has(head) || terms.has(`${head}e`));
+};
+
 /** The verbs that a tense schedules, in order: the models in turn with those that are irregular in it or take essere. */
 export const deckOf = (tense, verbs) => {
   const models = MODELS.flatMap(
     term => verbs.find(verb => verb.term === term) ?? [],
   );
+  const terms = new Set(verbs.map(verb => verb.term));
   const others = verbs.filter(
-    verb => !models.includes(verb) && needsLearning(tablesOf(verb, tense)),
+    verb =>
+      !models.includes(verb) &&
+      !repeatsItsVerb(verb, terms) &&
+      needsLearning(tablesOf(verb, tense)),
   );
   return [
     ...models.flatMap((model, at) => [model, ...others.slice(at, at + 1)]),

@@ -87,7 +87,7 @@ const EXCEPTIONS = {
   vedere: {future: ['vedr'], also: {participle: 'veduto'}},
   venire: {family: true, future: ['verr']},
   vivere: {family: true, future: ['vivr']},
-  volere: {future: ['vorr']},
+  volere: {future: ['vorr'], also: {2: ['vuOle', 'vuOl']}},
 };
 
 const ROOTS = Object.keys(EXCEPTIONS);

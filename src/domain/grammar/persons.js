@@ -55,7 +55,8 @@ export const storedPersonsOf = verb =>
 
 /** The persons in real use. With two auxiliaries they can differ: "ho servito", but "mi è servito". */
 export const personsOf = (verb, auxiliary) => {
-  const isSecondSense = verb.dative && auxiliary === 'avere';
+  const isSecondSense =
+    verb.dative && verb.auxiliary === 'both' && auxiliary === 'avere';
   const use =
     auxiliary === 'essere' && verb.essereForThings && !verb.use
       ? 'things'
@@ -72,12 +73,15 @@ export const personsOf = (verb, auxiliary) => {
     : USES[use];
 };
 
+/** The persons of the imperative. Some verbs have none, and some only a "don't" or only a "do". */
 export const commandedPersonsOf = verb => {
   if (verb.imperative === 'negative') {
     return [NEGATIVE_TU];
   }
   const used = verb.imperative === false ? [] : personsOf(verb);
-  return COMMANDED.filter(({index}) =>
-    used.some(each => each === PEOPLE[index]),
+  return COMMANDED.filter(
+    each =>
+      used.includes(PEOPLE[each.index]) &&
+      (each !== NEGATIVE_TU || verb.imperative !== 'affirmative'),
   );
 };

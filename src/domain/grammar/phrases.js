@@ -60,7 +60,11 @@ const simple = (parts, tense) =>
   });
 
 const participleEndings = (parts, person, auxiliary) => {
-  if (parts.pronouns.endsWith('la')) {
+  // In "è valsa la pena" the noun of the phrase is its subject.
+  if (
+    parts.pronouns.endsWith('la') ||
+    (person.isImpersonal && parts.tail.startsWith(' la '))
+  ) {
     return ['a'];
   }
   if (auxiliary === 'avere' || person.isImpersonal) {
@@ -91,10 +95,14 @@ const command = (parts, person) => {
   if (person === NEGATIVE_TU) {
     const {infinitive} = parts;
     const cell = {spellings: [infinitive], regular: infinitive};
-    const joined = pronouns ? [after(infinitive, pronouns)] : [];
+    // "non alzarti" beside "non ti alzare", and "non aver paura" beside "non avere paura".
+    const second =
+      pronouns || parts.tail
+        ? [after(infinitive.replace(/r+e$/, 'r'), pronouns)]
+        : [];
     return phrase(parts, person, cell, [
       ...before(parts, pronouns, infinitive),
-      ...joined,
+      ...second,
     ]);
   }
   const cell = ONE_WORD.imperativo(parts, person.index);
@@ -112,11 +120,13 @@ export const loneGerundOf = parts => {
   ]);
 };
 
-/** Nobody says "sto sapendo", so a verb of state has its gerund alone. */
+/** Nobody says "sto sapendo", so a verb of state has its gerund alone, and an impersonal one not even that. */
 const progressive = parts => {
   const {verb} = parts;
   if (verb.progressive === false) {
-    return verb.compound === false ? [] : [loneGerundOf(parts)];
+    return verb.use === 'impersonal' || verb.compound === false
+      ? []
+      : [loneGerundOf(parts)];
   }
   const cell = gerundOf(parts);
   return personsOf(verb).map(person => {
