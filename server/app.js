@@ -19,12 +19,17 @@ const schema = {
   },
 };
 
-const createServer = trustProxy => {
+const createServer = (trustProxy, requestTimeout) => {
   try {
     return fastify({
       trustProxy,
       bodyLimit: BODY_LIMIT,
-      requestTimeout: 10000,
+      requestTimeout,
+      // Node looks for late requests only every 30 s, and goes by the longer of its two limits.
+      http: {
+        headersTimeout: requestTimeout,
+        connectionsCheckingInterval: Math.ceil(requestTimeout / 20),
+      },
       forceCloseConnections: true,
       ajv: {customOptions: {coerceTypes: false}},
     });
@@ -37,10 +42,13 @@ const createServer = trustProxy => {
   }
 };
 
-/** The backend, not yet listening. `rateLimit` is requests a minute for each address; 0 lifts it. */
-const createApp = async ({rateLimit, trustProxy}) => {
+/**
+ * The backend, not yet listening. `rateLimit` is requests a minute for each address; 0 lifts it.
+ * `requestTimeout` is the milliseconds that a request may take to arrive.
+ */
+const createApp = async ({rateLimit, trustProxy, requestTimeout = 10000}) => {
   const translate = createTranslator(loadEntries());
-  const app = createServer(trustProxy);
+  const app = createServer(trustProxy, requestTimeout);
 
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(refuseError);

@@ -1,3 +1,4 @@
+const net = require('node:net');
 const {createApp} = require('../../server/app');
 
 const apps = [];
@@ -171,4 +172,25 @@ describe('the rate limit', () => {
     expect((await from(at, '192.0.2.2')).status).toBe(200);
     expect((await from(at, '192.0.2.1')).status).toBe(429);
   });
+});
+
+test.each([
+  ['headers', 'X-Slow: '],
+  ['body', 'Content-Type: application/json\r\nContent-Length: 4000\r\n\r\n'],
+])('a request that drips its %s is closed at the limit', async (_, start) => {
+  const {port} = new URL(await listen({requestTimeout: 300}));
+  const began = Date.now();
+  const socket = net.connect(port, '127.0.0.1');
+  socket.write(`POST /translate HTTP/1.1\r\nHost: localhost\r\n${start}`);
+  const drip = setInterval(() => socket.write('1'), 60);
+  // A byte on its way as the server hangs up ends in a reset, which closes the socket too.
+  await new Promise(resolve =>
+    socket
+      .resume()
+      .on('error', () => {})
+      .on('close', resolve),
+  );
+  clearInterval(drip);
+  expect(Date.now() - began).toBeGreaterThanOrEqual(290);
+  expect(Date.now() - began).toBeLessThan(10000);
 });
