@@ -3,17 +3,12 @@ import {Platform} from 'react-native';
 
 const isItalian = ({language}) => /^it(-|_|$)/i.test(language);
 
-// Some engines list voices that synthesise on a server. Those on the device come first.
-const needsNetwork = voice =>
-  voice.localService === false || /network/i.test(voice.identifier);
-
 /** The identifier of an Italian voice, or null. On the web it waits while the list is empty. */
 export const findItalianVoice = async () => {
   const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
   const italian = voices.filter(isItalian);
-  const local = italian.filter(each => !needsNetwork(each));
-  const voice =
-    local.find(each => each.quality === 'Enhanced') ?? local[0] ?? italian[0];
+  // Browsers also list voices that synthesise on a server. Those on the device come first.
+  const voice = italian.find(each => each.localService) ?? italian[0];
   return voice?.identifier ?? null;
 };
 
@@ -24,20 +19,24 @@ export const stopSpeaking = async () => {
   await Speech.stop().catch(() => {});
 };
 
+// Phones are given only the language, and use the Italian voice that the learner has chosen.
+const platformOptions = ({voice, unasked}) =>
+  Platform.select({
+    // Android lists voices that are not downloaded, and takes "it-IT" for an unknown language.
+    android: {language: 'it'},
+    // The silent switch mutes the app's audio session, but not one that speech has to itself.
+    ios: {language: 'it-IT', useApplicationAudioSession: unasked},
+    web: {language: 'it-IT', voice},
+  });
+
 /** Says `text` in place of anything being said. A failure leaves silence. */
-export const speak = async (text, {voice, rate}) => {
+export const speak = async (text, {rate, ...options}) => {
   const stopping = stopSpeaking();
   const mine = turn;
   await stopping;
   try {
     if (mine === turn) {
-      // Without the identifier Android falls back to the device's language, while iOS
-      // uses the Italian voice that the learner has chosen.
-      Speech.speak(text, {
-        language: 'it-IT',
-        rate,
-        ...(Platform.OS !== 'ios' && {voice}),
-      });
+      Speech.speak(text, {rate, ...platformOptions(options)});
     }
   } catch {
     // The card works as well without sound.

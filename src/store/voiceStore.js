@@ -14,11 +14,12 @@ export const useCanSpeak = () => {
   return useVoiceStore(state => state.voice !== null) && voiceOn;
 };
 
-export const say = text => {
+/** `unasked` speech, such as auto-play, obeys an iPhone's silent switch. */
+export const say = (text, {unasked = false} = {}) => {
   const {voice} = useVoiceStore.getState();
   const {voiceOn, speechRate} = useSettingsStore.getState();
   if (voice && voiceOn) {
-    speak(text, {voice, rate: speechRate});
+    speak(text, {voice, rate: speechRate, unasked});
   }
 };
 

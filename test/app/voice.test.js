@@ -54,11 +54,10 @@ test('a noun is said on request with its article, in the device’s Italian voic
   expect(Speech.speak.mock.calls).toEqual([
     [
       'il pane',
-      {
-        language: 'it-IT',
-        voice: Platform.OS === 'ios' ? undefined : 'it-local',
-        rate: 0.9,
-      },
+      Platform.select({
+        android: {language: 'it', rate: 0.9},
+        ios: {language: 'it-IT', rate: 0.9, useApplicationAudioSession: false},
+      }),
     ],
   ]);
 });
@@ -82,6 +81,22 @@ test('auto-play says each word once, but never over a screen reader', async () =
   AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
   await rate('good');
   expect(spoken()).toEqual(['il pane', "l'acqua"]);
+});
+
+test('auto-play obeys an iPhone’s silent switch, also after a tapped speaker', async () => {
+  await launchWithVoice();
+  await tap('tab-settings', 'autoPlay', 'tab-home', 'quick-food', 'card-speak');
+  await rate('good');
+  expect(
+    Speech.speak.mock.calls.map(
+      ([, options]) => options.useApplicationAudioSession,
+    ),
+  ).toEqual(
+    Platform.select({
+      ios: [true, false, true],
+      android: Array(3).fill(undefined),
+    }),
+  );
 });
 
 test('where the Italian is the answer, it is not offered before the flip', async () => {

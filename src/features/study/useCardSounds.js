@@ -22,7 +22,9 @@ const useCardSounds = (question, flipped, verdict, step) => {
   useEffect(() => {
     let current = true;
     if (autoPlay && italian) {
-      isScreenReaderOn().then(isOn => current && !isOn && say(italian));
+      isScreenReaderOn().then(
+        isOn => current && !isOn && say(italian, {unasked: true}),
+      );
     }
     return () => {
       current = false;
