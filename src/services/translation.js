@@ -3,6 +3,7 @@ import {TRANSLATE_URL} from '../config/endpoints';
 
 /**
  * @typedef {object} TranslationSuggester
+ * @property {boolean} isAvailable False in a build with no backend.
  * @property {(request: {term: string, to: string}) => Promise<string | null>} suggest
  *   Never rejects. Null means that there is no suggestion, whatever the cause.
  */
@@ -35,4 +36,7 @@ const suggest = async ({term, to}) => {
 };
 
 /** @type {TranslationSuggester} */
-export const translationSuggester = {suggest};
+export const translationSuggester = {
+  isAvailable: TRANSLATE_URL !== null,
+  suggest,
+};

@@ -141,9 +141,20 @@ test('deleting a catalog copy takes its words, progress and logs, and makes it a
   expect(shows('continue-session')).toBe(false);
 });
 
+test('the Delete list dialog warns of the chart and the streak', async () => {
+  await createList('Mine');
+  await tap('back', 'delete-list');
+  expect(screen.getByText(/Stats chart.*streak loses/)).toBeVisible();
+});
+
 describe('Suggest translation', () => {
-  const suggest = jest.spyOn(translationSuggester, 'suggest');
-  beforeEach(() => suggest.mockImplementation(cannedSuggester.suggest));
+  const answerLate = answer => {
+    translationSuggester.suggest = () =>
+      new Promise(resolve => setTimeout(resolve, 3000, answer));
+  };
+  beforeEach(() => {
+    Object.assign(translationSuggester, cannedSuggester);
+  });
 
   test('fills in the chosen language, or says there is no suggestion', async () => {
     await tap('tab-settings', 'translationLang-es');
@@ -157,15 +168,47 @@ describe('Suggest translation', () => {
   });
 
   test('never overwrites what was typed meanwhile', async () => {
-    suggest.mockImplementation(
-      () => new Promise(resolve => setTimeout(resolve, 3000, 'cat')),
-    );
+    answerLate('cat');
     await createList('Mine');
     await type('field-term', 'gatto');
     await tap('suggest');
     await type('field-translation', 'tomcat');
     await pass(3000);
     expect(translationField()).toHaveDisplayValue('tomcat');
+  });
+
+  test('is only offered beside a typed translation', async () => {
+    await createList('Mine');
+    await type('field-term', 'gatto');
+    await type('field-translation', 'tomcat');
+    await tap('suggest');
+    expect(translationField()).toHaveDisplayValue('tomcat');
+    await tapText('Use “cat”');
+    expect(translationField()).toHaveDisplayValue('cat');
+    expect(shows('use-suggestion')).toBe(false);
+  });
+
+  test('a slow answer neither blocks the next word nor lands in it', async () => {
+    answerLate('cat');
+    await createList('Mine');
+    await type('field-term', 'gatto');
+    await tap('suggest');
+    await type('field-term', 'pane');
+    await pass(1000);
+    answerLate('bread');
+    await tap('suggest');
+    await pass(2000);
+    expect(translationField()).toHaveDisplayValue('');
+    await pass(1000);
+    expect(translationField()).toHaveDisplayValue('bread');
+  });
+
+  test('with no backend it is disabled, and says why', async () => {
+    translationSuggester.isAvailable = false;
+    await createList('Mine');
+    await type('field-term', 'gatto');
+    expect(screen.getByTestId('suggest')).toBeDisabled();
+    expect(screen.getByText(/has no suggestion server/)).toBeVisible();
   });
 });
 

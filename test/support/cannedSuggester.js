@@ -8,5 +8,6 @@ const ANSWERS = {
 
 /** A TranslationSuggester that knows three words and needs no network. */
 export const cannedSuggester = {
+  isAvailable: true,
   suggest: async ({term, to}) => ANSWERS[termKey(term)]?.[to] ?? null,
 };

@@ -20,7 +20,7 @@ const ListActions = ({list}) => {
   const handleDelete = () =>
     confirm({
       title: 'Delete this list?',
-      message: `“${list.name}”, its ${countOf(list.count, 'word')} and their progress and history will be gone for good.`,
+      message: `“${list.name}”, its ${countOf(list.count, 'word')} and their progress will be gone for good. Their reviews leave the Stats chart too, and your streak loses any day on which you studied only this list.`,
       action: 'Delete list',
       onConfirm: remove,
     });

@@ -8,28 +8,38 @@ import {cleanText} from '../../domain/text';
 import {translationSuggester} from '../../services/translation';
 import {useSettingsStore} from '../../store/settingsStore';
 
-const SuggestButton = ({form}) => {
-  const offline = useNetworkState().isConnected === false;
-  const language = useSettingsStore(state => state.translationLang);
-  const term = cleanText(useWatch({control: form.control, name: 'term'}));
-  const [unknownTerm, setUnknownTerm] = useState(null);
+const useObstacle = () => {
+  if (useNetworkState().isConnected === false) {
+    return 'Offline';
+  }
+  return translationSuggester.isAvailable
+    ? null
+    : 'This copy of the app has no suggestion server';
+};
 
+/** Looks up one term. The answer fills an empty field, and is only offered beside a filled one. */
+const Lookup = ({form, term, obstacle}) => {
+  const language = useSettingsStore(state => state.translationLang);
+  const translation = useWatch({control: form.control, name: 'translation'});
+  // Undefined until the answer comes, and null if there is none.
+  const [suggestion, setSuggestion] = useState();
+
+  const fillIn = text =>
+    form.setValue('translation', text, {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
   const [handleSuggest, asking] = useSingleFlight(async () => {
-    const typed = () => JSON.stringify(form.getValues());
-    const typedBefore = typed();
-    setUnknownTerm(null);
-    const suggestion = await translationSuggester.suggest({term, to: language});
-    if (suggestion === null) {
-      setUnknownTerm(term);
-    } else if (typed() === typedBefore) {
-      form.setValue('translation', suggestion, {
-        shouldDirty: true,
-        shouldValidate: true,
-      });
+    setSuggestion(undefined);
+    const answer = await translationSuggester.suggest({term, to: language});
+    setSuggestion(answer);
+    const typed = name => cleanText(form.getValues(name));
+    if (answer && typed('term') === term && !typed('translation')) {
+      fillIn(answer);
     }
   });
 
-  const note = offline ? 'Offline' : unknownTerm === term && 'No suggestion';
+  const note = obstacle ?? (suggestion === null && 'No suggestion');
   return (
     <>
       <Button
@@ -38,12 +48,26 @@ const SuggestButton = ({form}) => {
         icon="sparkles"
         label={asking ? 'Looking it up…' : 'Suggest translation'}
         testID="suggest"
-        disabled={offline || !term}
+        disabled={obstacle || !term}
         onPress={handleSuggest}
       />
       {note && <FeedbackLine text={note} tone="muted" center />}
+      {suggestion && suggestion !== cleanText(translation) && (
+        <Button
+          kind="quiet"
+          label={`Use “${suggestion}”`}
+          testID="use-suggestion"
+          onPress={() => fillIn(suggestion)}
+        />
+      )}
     </>
   );
+};
+
+const SuggestButton = ({form}) => {
+  const term = cleanText(useWatch({control: form.control, name: 'term'}));
+  // The key gives each term a fresh start, whatever became of the last one's request.
+  return <Lookup key={term} form={form} term={term} obstacle={useObstacle()} />;
 };
 
 export default SuggestButton;
