@@ -7,6 +7,12 @@ import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere would go back, and compete with swiping a row.
+  fullScreenGestureEnabled: false,
+};
+
 // iOS would take a swipe for Good as a swipe to go back.
 const STUDY = {
   gestureEnabled: false,
@@ -33,7 +39,7 @@ const Navigation = () => {
   );
   return (
     <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="TopicDetail" component={Later} />
         <Stack.Screen name="Study" component={Later} options={STUDY} />

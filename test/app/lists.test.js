@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {ScreenStackItem} from 'react-native-screens';
 import {translationSuggester} from '../../src/services/translation';
 import {
   chooseFile,
@@ -145,6 +146,16 @@ test('the Delete list dialog warns of the chart and the streak', async () => {
   await createList('Mine');
   await tap('back', 'delete-list');
   expect(screen.getByText(/Stats chart.*streak loses/)).toBeVisible();
+});
+
+test('only a swipe from the edge goes back, so that rows can be swiped', async () => {
+  await createList('Mine');
+  const screens = screen.UNSAFE_getAllByType(ScreenStackItem);
+  expect(screens.map(({props}) => props.fullScreenSwipeEnabled)).toEqual([
+    false,
+    false,
+    false,
+  ]);
 });
 
 describe('Suggest translation', () => {
