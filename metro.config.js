@@ -10,6 +10,15 @@ config.transformer.getTransformOptions = async () => ({
   transform: {experimentalImportSupport: true, inlineRequires: true},
 });
 
+// Metro bundles and runs all that a package's index names. The charts need two of victory's shapes.
+const NARROWER = new Map([
+  ['victory-bar/es', 'victory-bar/es/bar'],
+  ['victory-pie/es', 'victory-pie/es/slice'],
+  ['victory-core', require.resolve('./src/features/stats/charts/victoryCore')],
+]);
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, NARROWER.get(name) ?? name, platform);
+
 // These are written into the code, and Metro's cache would otherwise keep their old values.
 config.cacheVersion = JSON.stringify(
   Object.entries(process.env)

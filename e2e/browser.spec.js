@@ -48,7 +48,7 @@ test('start-up asks for persistent storage, and loads no charts, parsers, Bugsna
   const code = (await Promise.all(scripts)).join('');
   const markers = [
     'Show answer',
-    'VictoryContainer',
+    'pathFunction',
     'UndetectableDelimiter',
     'SheetJS',
     'notify.bugsnag.com',
@@ -71,6 +71,13 @@ test.describe('with the real server', () => {
     await app.see('field-term').fill('Le uova');
     await app.tap('suggest');
     await expect(app.see('field-translation')).toHaveValue(/egg/);
+    await app.see('field-term').fill('pane');
+    await app.see('field-translation').fill('loaf');
+    await app.tap('suggest');
+    await expect(app.see('use-suggestion')).toHaveText('Use “bread”');
+    await expect(app.see('field-translation')).toHaveValue('loaf');
+    await app.tap('use-suggestion');
+    await expect(app.see('field-translation')).toHaveValue('bread');
     await app.see('field-term').fill('zzzz');
     await app.tap('suggest');
     await expect(page.getByText('No suggestion')).toBeVisible();

@@ -28,3 +28,12 @@ export const recentDays = (reviewsByDate, length, now) =>
     const date = localDate(now, index + 1 - length);
     return {date, reviews: reviewsByDate[date] ?? 0};
   });
+
+/** Round figures from 0 to at least `most`, in at most three equal steps. */
+export const axisTicks = most => {
+  const least = Math.max(1, most / 3);
+  const power = 10 ** Math.floor(Math.log10(least));
+  const step = [1, 2, 5, 10].find(each => each * power >= least) * power;
+  const steps = Math.max(1, Math.ceil(most / step));
+  return Array.from({length: steps + 1}, (_, index) => index * step);
+};

@@ -2,6 +2,7 @@ import {fireEvent, screen, within} from '@testing-library/react-native';
 import {useNetworkState} from 'expo-network';
 import * as XLSX from 'xlsx';
 import food from '../../src/content/topics/food.json';
+import {translationSuggester} from '../../src/services/translation';
 import {PALETTES} from '../../src/theme';
 import {
   chooseFile,
@@ -173,7 +174,7 @@ test('acceptance 10: stats', async () => {
   await tap('mark-mastered', 'leave');
   const home = [textOf('in-progress-count'), textOf('learned-count')];
   await tap('tab-stats');
-  const chart = screen.getByRole('img', {name: 'Reviews by day. 10 Mar: 5.'});
+  const chart = screen.getByRole('img', {name: 'Reviews by day. Today: 5.'});
   fireEvent(chart, 'layout', {nativeEvent: {layout: {width: 320}}});
   await pass();
   expect(chart.findAll(node => node.props.content === '5')).not.toHaveLength(0);
@@ -185,6 +186,7 @@ test('acceptance 10: stats', async () => {
 });
 
 test('acceptance 11: offline suggestion', async () => {
+  jest.replaceProperty(translationSuggester, 'isAvailable', true);
   useNetworkState.mockReturnValue({isConnected: false});
   await launch();
   await createList('Flight');

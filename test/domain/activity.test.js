@@ -1,5 +1,7 @@
-import {recentDays, streakOf} from '../../src/domain/activity';
+import fc from 'fast-check';
+import {axisTicks, recentDays, streakOf} from '../../src/domain/activity';
 import {describeDue} from '../../src/domain/days';
+import {holds} from '../support/seeded';
 import {travelTo} from '../support/timeZone';
 
 const NOW = new Date('2027-03-29T22:00:00+01:00').getTime();
@@ -37,4 +39,24 @@ test.each([
   ['2027-03-29T22:00', '2027-06-01T00:00', 'on 1 Jun 2027'],
 ])('at %s, %s is "%s"', (now, dueAt, expected) => {
   expect(describeDue(+new Date(dueAt), +new Date(now))).toBe(expected);
+});
+
+test.each([
+  [0, [0, 1]],
+  [5, [0, 2, 4, 6]],
+  [300, [0, 100, 200, 300]],
+  [301, [0, 200, 400]],
+])('the axis for %i reviews is %j', (most, ticks) => {
+  expect(axisTicks(most)).toEqual(ticks);
+});
+
+test('the axis has two to four whole figures, and only its last reaches the best day', () => {
+  holds(
+    fc.property(fc.integer({min: 1, max: 20000}), most => {
+      const ticks = axisTicks(most);
+      expect([2, 3, 4]).toContain(ticks.length);
+      expect(ticks.every(Number.isInteger)).toBe(true);
+      expect(ticks.filter(tick => tick >= most)).toEqual([ticks.at(-1)]);
+    }),
+  );
 });

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import AppText from '../../components/ui/AppText';
 import Choices from '../../components/ui/Choices';
 import Panel from '../../components/ui/Panel';
@@ -8,7 +8,8 @@ import {recentDays} from '../../domain/activity';
 import {formatCount} from '../../domain/text';
 import {ActivityChart} from './lazyCharts';
 
-const HEIGHT = 180;
+const ROW_HEIGHT = 22;
+const LARGEST_SCALE = 1.3;
 const SPANS = [14, 30].map(days => ({
   value: days,
   label: `${days} days`,
@@ -18,10 +19,14 @@ const SPANS = [14, 30].map(days => ({
 const ActivityPanel = ({reviewsByDate, now}) => {
   const [span, setSpan] = useState(14);
   const [width, setWidth] = useState(0);
-  const days = recentDays(reviewsByDate, span, now).map(({date, reviews}) => ({
-    label: dayjs(date).format('D MMM'),
-    reviews,
-  }));
+  const {fontScale} = useWindowDimensions();
+  const rowHeight = ROW_HEIGHT * Math.min(fontScale, LARGEST_SCALE);
+  const days = recentDays(reviewsByDate, span, now)
+    .reverse()
+    .map(({date, reviews}, index) => ({
+      label: index === 0 ? 'Today' : dayjs(date).format('D MMM'),
+      reviews,
+    }));
   const total = days.reduce((sum, day) => sum + day.reviews, 0);
   const spoken = days
     .filter(day => day.reviews > 0)
@@ -40,20 +45,18 @@ const ActivityPanel = ({reviewsByDate, now}) => {
         role="img"
         aria-label={`Reviews by day. ${spoken.join(', ') || 'None'}.`}
         testID="activity-chart"
-        style={styles.chart}
+        style={{minHeight: (span + 1) * rowHeight}}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && (
-          <ActivityChart days={days} width={width} height={HEIGHT} />
+          <ActivityChart days={days} width={width} rowHeight={rowHeight} />
         )}
       </View>
       <AppText variant="caption" tone="muted" testID="activity-total">
-        {formatCount(days.at(-1).reviews)} today · {formatCount(total)} in{' '}
-        {span} days
+        {formatCount(days[0].reviews)} today · {formatCount(total)} in {span}{' '}
+        days
       </AppText>
     </Panel>
   );
 };
-
-const styles = StyleSheet.create({chart: {minHeight: HEIGHT}});
 
 export default ActivityPanel;

@@ -3,7 +3,7 @@ import AppText from '../../components/ui/AppText';
 import Panel from '../../components/ui/Panel';
 import Row from '../../components/ui/Row';
 import {formatCount} from '../../domain/text';
-import {STATUS_LOOKS, useColors} from '../../theme';
+import {FILLS, STATUS_LOOKS, useColors} from '../../theme';
 import {StatusDonut} from './lazyCharts';
 
 const DONUT = 132;
@@ -15,7 +15,8 @@ const StatusPanel = ({byStatus}) => {
       status,
       label,
       count: byStatus[status],
-      color: marks[fill],
+      fill: FILLS[fill],
+      edge: marks[fill],
     }),
   );
   return (
@@ -25,9 +26,11 @@ const StatusPanel = ({byStatus}) => {
           <StatusDonut slices={slices} size={DONUT} />
         </View>
         <View style={styles.legend}>
-          {slices.map(({status, label, count, color}) => (
+          {slices.map(({status, label, count, fill, edge}) => (
             <Row key={status} accessible>
-              <View style={[styles.key, {backgroundColor: color}]} />
+              <View
+                style={[styles.key, {backgroundColor: fill, borderColor: edge}]}
+              />
               <AppText style={styles.label}>{label}</AppText>
               <AppText bold testID={`status-${status}`}>
                 {formatCount(count)}
@@ -44,7 +47,7 @@ const styles = StyleSheet.create({
   both: {justifyContent: 'center'},
   donut: {minWidth: DONUT, minHeight: DONUT},
   legend: {flexGrow: 1, maxWidth: 300, gap: 10},
-  key: {width: 14, height: 14, borderRadius: 7},
+  key: {width: 14, height: 14, borderRadius: 7, borderWidth: 1},
   label: {flexGrow: 1},
 });
 

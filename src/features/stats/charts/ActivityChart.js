@@ -1,66 +1,84 @@
+import {Fragment} from 'react';
 import Svg, {Line, Text} from 'react-native-svg';
-import {VictoryBar} from 'victory-native/lib/components/victory-bar';
 import {Bar} from 'victory-native/lib/components/victory-primitives/bar';
+import {axisTicks} from '../../../domain/activity';
+import {formatCount} from '../../../domain/text';
 import {FONTS, useColors} from '../../../theme';
 import Shape from './Shape';
 
-const AXIS = 24;
+// As shares of a row's height.
+const TYPE = 0.6;
+const LETTER = TYPE * 0.62;
+const BAR = 0.6;
+const GAP = 0.3;
+const DATE = 2.5;
 
-const Label = ({x, y, text, textAnchor = 'middle'}) => (
-  <Text
-    x={x}
-    y={y - 5}
-    textAnchor={textAnchor}
-    fill={useColors().muted}
-    fontFamily={FONTS.bold}
-    fontSize={12}>
-    {text}
-  </Text>
-);
-
-/** `days` are {label, reviews}, today last. Bars carry their figure where there is room for it. */
-const ActivityChart = ({days, width, height}) => {
+/**
+ * A row for each of `days` ({label, reviews}) under the axis. The bars lie on their sides,
+ * since no phone is wide enough for 30 figures in a line.
+ */
+const ActivityChart = ({days, width, rowHeight}) => {
   const colors = useColors();
-  const most = Math.max(1, ...days.map(day => day.reviews));
-  const slot = width / days.length;
-  const peak = days.findLastIndex(day => day.reviews === most);
-  const fitsAll = slot >= String(most).length * 7.5 + 2;
-  const last = days.length - 1;
-  const middle = Math.floor(last / 2);
-  const isLabelled = index =>
-    fitsAll || index === last || (index === peak && last - peak > 2);
+  const ticks = axisTicks(Math.max(...days.map(day => day.reviews)));
+  const end = ticks.at(-1);
+  const height = (days.length + 1) * rowHeight;
+  const gap = GAP * rowHeight;
+  const left = DATE * rowHeight;
+  const figure = formatCount(end).length * LETTER * rowHeight;
+  const xOf = reviews =>
+    left + (reviews / end) * (width - left - figure - 2 * gap);
+  const write = (row, x, text, props) => (
+    <Text
+      x={x}
+      y={(row + 0.7) * rowHeight}
+      fill={colors.muted}
+      fontFamily={FONTS.medium}
+      fontSize={TYPE * rowHeight}
+      textAnchor="end"
+      {...props}>
+      {text}
+    </Text>
+  );
   return (
     <Svg width={width} height={height}>
-      <VictoryBar
-        standalone={false}
-        width={width}
-        height={height}
-        padding={{top: AXIS, bottom: AXIS, left: 6, right: 6}}
-        domain={{x: [-0.5, last + 0.5], y: [0, most]}}
-        data={days
-          .map(({reviews}, x) => ({
-            x,
-            y: reviews,
-            label: isLabelled(x) ? String(reviews) : '',
-          }))
-          .filter(({y}) => y > 0)}
-        barWidth={slot * 0.62}
-        cornerRadius={{top: Math.min(3, slot * 0.2)}}
-
-        dataComponent={<Bar pathComponent={<Shape />} />}
-        labelComponent={<Label />}
-        style={{data: {fill: colors.marks.blue}}}
-      />
-      <Line
-        x1={0}
-        x2={width}
-        y1={height - AXIS}
-        y2={height - AXIS}
-        stroke={colors.outline}
-      />
-      <Label x={0} y={height} text={days[0].label} textAnchor="start" />
-      <Label x={(middle + 0.5) * slot} y={height} text={days[middle].label} />
-      <Label x={width} y={height} text="Today" textAnchor="end" />
+      {ticks.map(tick => (
+        <Fragment key={tick}>
+          {write(0, xOf(tick), formatCount(tick), {textAnchor: 'middle'})}
+          <Line
+            x1={xOf(tick)}
+            x2={xOf(tick)}
+            y1={rowHeight}
+            y2={height}
+            stroke={tick === 0 ? colors.outline : colors.track}
+          />
+        </Fragment>
+      ))}
+      {days.map(({label, reviews}, index) => (
+        <Fragment key={label}>
+          {write(index + 1, left - gap, label)}
+          {reviews > 0 && (
+            <Bar
+              horizontal
+              x0={left}
+              x={Math.max(left + 2, xOf(reviews))}
+              y={(index + 1.5) * rowHeight}
+              barWidth={BAR * rowHeight}
+              cornerRadius={{top: 2}}
+              style={{fill: colors.marks.blue}}
+              pathComponent={<Shape />}
+            />
+          )}
+          {write(
+            index + 1,
+            width,
+            formatCount(reviews),
+            reviews > 0 && {
+              fill: colors.text,
+              fontFamily: FONTS.bold,
+            },
+          )}
+        </Fragment>
+      ))}
     </Svg>
   );
 };
