@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import {StyleSheet, Text} from 'react-native';
+import {Platform, StyleSheet, Text} from 'react-native';
 import {FONTS, TYPE, TYPE_ON_TABLETS, themed} from '../../theme';
 
 /** True inside a card on a tablet, where the type grows with the card. */
@@ -33,12 +33,16 @@ const AppText = ({
   );
 };
 
+// A browser keeps text as wide as its longest word, which then pushes its neighbours away.
+// Phones break such a word by themselves.
+const BREAKABLE = Platform.select({web: {wordWrap: 'anywhere'}});
+
 const variantsAt = scale =>
   StyleSheet.create(
     Object.fromEntries(
       Object.entries(TYPE).map(([variant, {fontFamily, fontSize}]) => [
         variant,
-        {fontFamily, fontSize: Math.round(fontSize * scale)},
+        {fontFamily, fontSize: Math.round(fontSize * scale), ...BREAKABLE},
       ]),
     ),
   );

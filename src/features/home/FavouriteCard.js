@@ -6,6 +6,9 @@ import Tappable from '../../components/ui/Tappable';
 import {frontOf} from '../../domain/words';
 import {RADIUS, themed} from '../../theme';
 
+// The cards are all as tall as the tallest.
+const LINES = 2;
+
 const FavouriteCard = ({word}) => {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -21,9 +24,11 @@ const FavouriteCard = ({word}) => {
       onLongPress={handleOpen}
       style={[styles.card, flipped && styles.flipped]}>
       {flipped ? (
-        <AppText center>{word.translation}</AppText>
+        <AppText center numberOfLines={LINES}>
+          {word.translation}
+        </AppText>
       ) : (
-        <AppText variant="subhead" lang="it" center>
+        <AppText variant="subhead" lang="it" center numberOfLines={LINES}>
           {frontOf(word)}
         </AppText>
       )}
