@@ -68,7 +68,11 @@ module.exports = {
     },
     {files: ['*.web.js', 'e2e/**', 'bench/**'], env: {browser: true}},
     {
-      files: ['.*.js', '*.config.js', '{bench,e2e,scripts,server,test}/**'],
+      files: [
+        '.*.js',
+        '*.config.js',
+        '{bench,e2e,plugins,scripts,server,test}/**',
+      ],
       env: {node: true},
     },
     {files: ['test/**'], env: {jest: true}},
