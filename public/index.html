@@ -8,7 +8,21 @@
     <title>%WEB_TITLE%</title>
     <script>
       // The learner's theme, before the first paint.
-      document.documentElement.dataset.theme = localStorage.getItem('theme');
+      try {
+        document.documentElement.dataset.theme = localStorage.getItem('theme');
+      } catch {
+        // Site data is blocked, which the app explains.
+      }
+      // The app removes this notice as it starts, so an error while it is here means no app.
+      addEventListener(
+        'error',
+        ({target}) => {
+          if (target === window || target.tagName === 'SCRIPT') {
+            document.getElementById('not-loaded')?.removeAttribute('hidden');
+          }
+        },
+        true,
+      );
     </script>
     <style>
       html,
@@ -33,10 +47,39 @@
         display: flex;
         overflow: clip;
       }
+      #not-loaded {
+        margin: auto;
+        max-width: 388px;
+        padding: 16px;
+        color: light-dark(#1c5b83, #dbf6ff);
+        font:
+          17px/1.4 system-ui,
+          sans-serif;
+        text-align: center;
+      }
+      #not-loaded button {
+        width: 100%;
+        height: 56px;
+        border: 0;
+        border-radius: 15px;
+        background: #39b8ff;
+        color: #0b2a3f;
+        font: inherit;
+        font-weight: bold;
+      }
     </style>
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <div id="not-loaded" role="alert" data-testid="problem" hidden>
+        <h2>Could not load the app</h2>
+        <p>
+          Part of the app did not download. Check your connection, then try
+          again. Nothing has been changed.
+        </p>
+        <button onclick="location.reload()">Try again</button>
+      </div>
+    </div>
   </body>
 </html>

@@ -3,8 +3,6 @@
 import {openDatabaseAsync} from 'expo-sqlite';
 import {MIGRATIONS} from './migrations';
 
-export class NewerDatabaseError extends Error {}
-
 let db;
 let queue = Promise.resolve();
 
@@ -97,7 +95,7 @@ export const openDatabase = onUpgrade =>
     await db.script('PRAGMA locking_mode = EXCLUSIVE');
     const format = await db.json('PRAGMA user_version');
     if (format > MIGRATIONS.length) {
-      throw new NewerDatabaseError(`Data format ${format} is not known`);
+      throw new Error(`Data format ${format} is not known`);
     }
     await db.script(
       `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;

@@ -15,6 +15,12 @@ const CAUSES = {
     sign: /disk is full|QuotaExceededError|No space left/,
     reason: 'Check that the device has free storage, then try again.',
   },
+  // In a browser SQLite says no more than this of a write that found no room.
+  refused: {
+    sign: /disk I\/O error/,
+    reason:
+      'Storage failed, and may be full. Check that the device has free storage, then try again.',
+  },
   blocked: {
     sign: /SecurityError|navigator\.storage not available/,
     reason:

@@ -2,4 +2,6 @@
 
 export const keepStorage = () => {};
 
+export const workerFailure = () => new Promise(() => {});
+
 export const isHeldByAnotherTab = async () => false;

@@ -10,18 +10,31 @@ export const keepStorage = () => {
 };
 
 /**
- * Whether `error` from opening the database means that another tab has it. The worker of a page
+ * Rejects if the database's worker does not load. expo-sqlite neither listens for that nor hands
+ * its worker out, and would wait for ever.
+ */
+export const workerFailure = () =>
+  new Promise((resolve, reject) => {
+    window.Worker = class extends Worker {
+      constructor(url, options) {
+        super(url, options);
+        this.addEventListener('error', () =>
+          reject(new Error(`Loading module ${url} failed.`)),
+        );
+      }
+    };
+  });
+
+/**
+ * Whether the database failed to open, for `cause`, because another tab has it. The worker of a page
  * that has just closed or reloaded can also hold the files for a moment. In both cases this page
  * reloads once they are free, because expo-sqlite cannot try twice.
  */
-export const isHeldByAnotherTab = async error => {
-  // A page that is neither HTTPS nor local has no locks, and no database either.
-  const locks = await navigator.locks?.query();
+export const isHeldByAnotherTab = async cause => {
+  // A page that is neither HTTPS nor local has no locks, and blocked site data refuses them.
+  const locks = await navigator.locks?.query().catch(() => null);
   const isOpenElsewhere = locks?.held.some(({name}) => name === LOCK);
-  if (
-    !isOpenElsewhere &&
-    !error.message.includes('NoModificationAllowedError')
-  ) {
+  if (!isOpenElsewhere && cause !== 'otherTab') {
     return false;
   }
   navigator.locks.request(LOCK, () => {

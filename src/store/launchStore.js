@@ -1,21 +1,24 @@
 import {create} from 'zustand';
 import {CONTENT_VERSION} from '../content';
-import {NewerDatabaseError, openDatabase} from '../db/connection';
+import {openDatabase} from '../db/connection';
 import {storeContent} from '../db/content';
-import {isHeldByAnotherTab, keepStorage} from '../services/storageAccess';
+import {causeOf} from '../domain/failures';
+import {
+  isHeldByAnotherTab,
+  keepStorage,
+  workerFailure,
+} from '../services/storageAccess';
 import {runQuery} from './queries';
 import {useSettingsStore} from './settingsStore';
 import {loadHome} from './unfinished';
 
 const asProblem = async error => {
-  if (error instanceof NewerDatabaseError) {
-    return {problem: 'newer'};
-  }
-  return {problem: (await isHeldByAnotherTab(error)) ? 'otherTab' : 'unopened'};
+  const cause = causeOf(error);
+  return {problem: (await isHeldByAnotherTab(cause)) ? 'otherTab' : cause};
 };
 
 const open = async onUpgrade => {
-  await openDatabase(onUpgrade);
+  await Promise.race([workerFailure(), openDatabase(onUpgrade)]);
   await useSettingsStore.getState().load();
   // Home's first frame has its counts.
   const {error} = await runQuery(loadHome);
@@ -45,5 +48,5 @@ export const useLaunchStore = create(set => ({
 
   /** The built-in words can wait until Home shows. Later reads queue behind them. */
   updateContent: () =>
-    syncContent(Date.now()).catch(() => set({problem: 'unopened'})),
+    syncContent(Date.now()).catch(error => set({problem: causeOf(error)})),
 }));

@@ -1,7 +1,5 @@
 import {create} from 'zustand';
-
-export const SAVE_FAILED =
-  'Could not save. Check that the device has free storage, then try again.';
+import {saveFailure} from '../domain/failures';
 
 export const useToastStore = create(set => ({
   toast: null,
@@ -17,8 +15,8 @@ export const showToast = (message, undo) =>
 export const tryToSave = writing =>
   writing.then(
     () => true,
-    () => {
-      showToast(SAVE_FAILED);
+    error => {
+      showToast(saveFailure(error));
       return false;
     },
   );

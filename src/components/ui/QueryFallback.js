@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {causeOf, reasonFor} from '../../domain/failures';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import BusyLine from './BusyLine';
@@ -34,7 +35,7 @@ const QueryFallback = ({data, error, retry}) => {
       icon="alert"
       fill="coral"
       title="Could not load this"
-      message="Nothing has been lost.">
+      message={reasonFor(causeOf(error))}>
       <Button label="Try again" onPress={retry} />
     </EmptyState>
   );
