@@ -12,6 +12,8 @@ module.exports = defineConfig({
     launchOptions: launchOptions(),
     viewport: {width: 390, height: 844},
     hasTouch: true,
+    // Only offline.spec.js pays for the offline copy.
+    serviceWorkers: 'block',
     timezoneId: 'Europe/Rome',
     actionTimeout: 20000,
   },

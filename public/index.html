@@ -6,6 +6,16 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>%WEB_TITLE%</title>
+    <meta
+      name="theme-color"
+      content="#dbf6ff"
+      media="(prefers-color-scheme: light)" />
+    <meta
+      name="theme-color"
+      content="#0a1f2e"
+      media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="manifest.json" />
+    <link rel="apple-touch-icon" href="icon-192.png" />
     <script>
       // The learner's theme, before the first paint.
       try {

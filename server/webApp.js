@@ -4,16 +4,20 @@ const fastifyStatic = require('@fastify/static');
 const {StartError} = require('./settings');
 
 // Expo puts a hash of the content in the name of each bundle and asset.
-const HASHED_NAME = /[.-][\da-f]{32}(@[\d.]+x)?\.\w+$/;
+const HASHED_NAME = /[.-][\da-f]{32}(@[\d.]+x)?\./;
 
 // src/config/endpoints.js looks for this tag.
 const BACKEND_TAG = '<meta name="serves-translate" content="true">';
 
-const setHeaders = (response, file) =>
+const setHeaders = (response, file) => {
+  response.setHeader('Vary', 'Accept-Encoding');
   response.setHeader(
     'Cache-Control',
-    HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
+    HASHED_NAME.test(path.basename(file))
+      ? 'public, max-age=31536000, immutable'
+      : 'no-cache',
   );
+};
 
 /** A Fastify plugin that serves the web build in `root`. */
 const webApp = root => async app => {
@@ -38,9 +42,10 @@ const webApp = root => async app => {
   await app.register(fastifyStatic, {
     root,
     index: false,
+    preCompressed: true,
     cacheControl: false,
     setHeaders,
   });
 };
 
-module.exports = {webApp};
+module.exports = {HASHED_NAME, webApp};

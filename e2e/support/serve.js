@@ -15,11 +15,15 @@ const serve = async (script = 'cli.js', env = {}) => {
       stdio: ['ignore', 'pipe', 'inherit'],
     },
   );
-  const stop = () => server.kill();
+  const exited = once(server, 'exit');
+  const stop = () => {
+    server.kill();
+    return exited;
+  };
   process.once('exit', stop);
   const [line] = await Promise.race([
     once(server.stdout, 'data'),
-    once(server, 'exit').then(() => {
+    exited.then(() => {
       throw new Error('The server did not start.');
     }),
   ]);

@@ -3,6 +3,7 @@ import {CONTENT_VERSION} from '../content';
 import {openDatabase} from '../db/connection';
 import {storeContent} from '../db/content';
 import {causeOf} from '../domain/failures';
+import {keepAppOffline} from '../services/offline';
 import {
   isHeldByAnotherTab,
   keepStorage,
@@ -46,7 +47,12 @@ export const useLaunchStore = create(set => ({
       ready: true,
     }),
 
-  /** The built-in words can wait until Home shows. Later reads queue behind them. */
+  /**
+   * The built-in words can wait until Home shows. Later reads queue behind them, and the
+   * offline copy of the app takes only the room that they leave.
+   */
   updateContent: () =>
-    syncContent(Date.now()).catch(error => set({problem: causeOf(error)})),
+    syncContent(Date.now()).then(keepAppOffline, error =>
+      set({problem: causeOf(error)}),
+    ),
 }));

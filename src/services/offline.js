@@ -1,0 +1,3 @@
+// A phone has the whole app installed.
+
+export const keepAppOffline = () => {};
