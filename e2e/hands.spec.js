@@ -118,7 +118,7 @@ test('the next answer is in no frame, nor in the accessibility tree', async ({
   expect(await page.evaluate(() => window.leaked)).toBe(false);
 });
 
-test('a word is swiped out of a list, and a covered list draws only a screenful', async ({
+test('a word is swiped out of a list and brought back, and a covered list draws only a screenful', async ({
   app,
   page,
 }) => {
@@ -127,9 +127,18 @@ test('a word is swiped out of a list, and a covered list draws only a screenful'
   await app.tap('import-confirm');
   await dragBy(page, app.see('word-row'), -150);
   await page.mouse.up();
+  const word = page.getByText('città 0', {exact: true});
+  // A trial waits until the row has come to rest.
+  await app.see('swipe-delete').click({trial: true});
+  await word.click({trial: true});
+  await expect(word).toBeInViewport({ratio: 1});
   await app.tap('swipe-delete');
   await expect(app.see('list-count')).toContainText('1,999 words');
   await expect(app.see('swipe-delete')).toBeHidden();
+  await expect(word).toBeHidden();
+  await app.tap('toast-undo');
+  await expect(app.see('list-count')).toContainText('2,000 words');
+  await expect(word).toBeInViewport({ratio: 1});
   await app.tap('study-list', 'show-answer');
   expect(await page.getByTestId('word-row').count()).toBeLessThan(40);
 });

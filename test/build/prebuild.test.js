@@ -62,5 +62,7 @@ test('an Android release joins device backups and allows no plain HTTP, as the m
   const {$: application} =
     AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
   expect(application['android:allowBackup']).toBe('true');
+  expect(application).not.toHaveProperty('android:fullBackupContent');
+  expect(application).not.toHaveProperty('android:dataExtractionRules');
   expect(application).not.toHaveProperty('android:usesCleartextTraffic');
 });

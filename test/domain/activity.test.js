@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {axisTicks, recentDays, streakOf} from '../../src/domain/activity';
-import {describeDue} from '../../src/domain/days';
+import {describeDue, localDate} from '../../src/domain/days';
 import {holds} from '../support/seeded';
 import {travelTo} from '../support/timeZone';
 
@@ -18,6 +18,20 @@ test.each([
   ['made in Sydney, where it is tomorrow', [28, 29, 30], 3],
 ])('a streak %s', (_, days, expected) => {
   expect(streakOf(inMarch(days), NOW)).toBe(expected);
+});
+
+test('a flight west over the date line can skip a date, which breaks the streak', () => {
+  const studyIn = (zone, time) => {
+    travelTo(zone);
+    return [localDate(Date.parse(time)), 1];
+  };
+  const landing = '2027-03-29T07:00+13:00';
+  const reviews = Object.fromEntries([
+    studyIn('America/Los_Angeles', '2027-03-27T21:00-07:00'),
+    studyIn('Pacific/Auckland', landing),
+  ]);
+  expect(reviews).toEqual(inMarch([27, 29]));
+  expect(streakOf(reviews, Date.parse(landing))).toBe(1);
 });
 
 test('recent days end today and include days off', () => {
