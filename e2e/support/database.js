@@ -106,4 +106,4 @@ const changeDatabase = async (page, origin, job) => {
   discard(file);
 };
 
-module.exports = {changeDatabase, inspectDatabase};
+module.exports = {changeDatabase, copyDatabaseIn, inspectDatabase};

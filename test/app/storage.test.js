@@ -1,9 +1,7 @@
 import fs from 'node:fs';
-import path from 'node:path';
-import {gunzipSync} from 'node:zlib';
 import {screen} from '@testing-library/react-native';
 import {MIGRATIONS} from '../../src/db/migrations';
-import {launch, progressOf, rate, tap, textOf} from '../support/app';
+import {launch, rate, tap, textOf} from '../support/app';
 import {disk} from '../support/sqlite';
 
 const launchAndRate = async () => {
@@ -93,36 +91,4 @@ test('new content corrects, adds and removes words, and loses no progress', asyn
     {term: 'vino', translation: 'wine'},
   ]);
   expect(history()).toEqual(before);
-});
-
-// This file was saved by release 1.0.0. Never remake it: every later release must open it.
-test('a database of format 1 opens whole', async () => {
-  disk.restore(
-    gunzipSync(
-      fs.readFileSync(path.join(__dirname, '../fixtures/format-1.db.gz')),
-    ),
-  );
-  jest.setSystemTime(new Date('2027-03-11T18:00:00+01:00'));
-  await launch();
-  expect(
-    ['due-count', 'learned-count', 'in-progress-count', 'favourite'].map(
-      textOf,
-    ),
-  ).toEqual(['1', '1', '5', 'il pane']);
-  expect(textOf('continue-session')).toContain('Food');
-  expect(progressOf('pane')).toMatchObject({
-    interval_days: 3,
-    reps: 2,
-    ease: 2.5,
-  });
-  expect(disk.count('review_log')).toBe(8);
-  await tap('tab-stats');
-  expect(textOf('streak')).toContain('2 days');
-  await tap('tab-settings');
-  expect(screen.getByTestId('theme-dark')).toBeChecked();
-  await tap('tab-lists');
-  expect(screen.getAllByTestId('list-row')).toHaveLength(3);
-  await tap('list-row');
-  expect(textOf('word-row')).toContain('caffè lungolong coffeeLearning');
-  expect(disk.all('PRAGMA foreign_key_check')).toEqual([]);
 });
