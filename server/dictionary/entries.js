@@ -1,7 +1,9 @@
 const fs = require('node:fs');
 const path = require('node:path');
+const {frontOf} = require('../../src/domain/words');
 
 const CONTENT = path.join(__dirname, '../../src/content');
+const TRANSLATIONS = path.join(__dirname, 'translations');
 
 const readFolder = folder =>
   fs
@@ -15,28 +17,26 @@ const readTopicWords = () =>
     .sort((a, b) => a.sortOrder - b.sortOrder)
     .flatMap(topic => topic.words);
 
-/** The rows of translations.tsv, each as `{term, pos, es, fr, de}`. */
-const readTranslations = () => {
-  const [columns, ...rows] = fs
-    .readFileSync(path.join(__dirname, 'translations.tsv'), 'utf8')
-    .trim()
-    .split(/\r?\n/)
-    .map(line => line.split('\t'));
-  return rows.map(row =>
-    Object.fromEntries(columns.map((column, index) => [column, row[index]])),
-  );
-};
+/** The rows of the files in translations/, each as `{word, es, fr, de}`. */
+const readTranslations = () =>
+  fs.readdirSync(TRANSLATIONS).flatMap(name => {
+    const [columns, ...rows] = fs
+      .readFileSync(path.join(TRANSLATIONS, name), 'utf8')
+      .trim()
+      .split(/\r?\n/)
+      .map(line => line.split('\t'));
+    return rows.map(row =>
+      Object.fromEntries(columns.map((column, index) => [column, row[index]])),
+    );
+  });
 
-/** What joins a row to its word. The term alone would not tell homographs apart. */
-const senseKey = ({term, pos}) => `${term} (${pos})`;
+/** What joins a row to its word: the card's front, with the hint that tells homographs apart. */
+const senseKey = word => frontOf(word) + (word.hint ? ` (${word.hint})` : '');
 
 /** Each bundled word with its `translations` by language. Of two homographs, the earlier is the likelier. */
 const loadEntries = () => {
   const rows = new Map(
-    readTranslations().map(({term, pos, ...translations}) => [
-      senseKey({term, pos}),
-      translations,
-    ]),
+    readTranslations().map(({word, ...translations}) => [word, translations]),
   );
   const topicEntries = readTopicWords()
     .sort((a, b) => a.level.localeCompare(b.level))

@@ -15,14 +15,12 @@ const BUILD = {
   [WASM]: '',
 };
 
-// All that the server needs. A copy of it can have a dist of its own.
+// What the package holds besides its build. A copy of it can have a dist of its own.
 const SERVER_FILES = [
   'package.json',
-  'server',
-  'src/config/languages.js',
-  'src/content/catalog',
-  'src/content/topics',
-  'src/domain/text.js',
+  ...require('../../package.json')
+    .files.filter(name => name !== 'dist')
+    .map(name => name.replace('/*.json', '')),
 ];
 
 let root;

@@ -9,19 +9,19 @@ const {TRANSLATION_LANGUAGES} = require('../../src/config/languages');
 
 const entries = loadEntries();
 const translate = createTranslator(entries);
-const rowKeys = readTranslations().map(senseKey);
+const rowKeys = readTranslations().map(row => row.word);
 
 test.each(Object.keys(TRANSLATION_LANGUAGES))(
-  'every A1 word has a translation in %s',
+  'every built-in word has a translation in %s',
   to => {
     const lacking = entries
-      .filter(({level}) => level === 'A1')
+      .filter(({level}) => level)
       .filter(entry => !entry.translations[to] || !translate(entry.term, to));
     expect(lacking.map(senseKey)).toEqual([]);
   },
 );
 
-test('every row of translations.tsv belongs to one word', () => {
+test('every row of the translations belongs to one word', () => {
   const wordKeys = readTopicWords().map(senseKey);
   const stray = rowKeys.filter(
     key => wordKeys.filter(other => other === key).length !== 1,

@@ -199,7 +199,7 @@ test.each([
   ['[Dimmi] tutto.', verb('dire')],
   ["Dov'[è] la stazione?", verb('essere')],
   ['Devi [renderti conto] del rischio.', verb('rendersi conto')],
-  ['Non [aver paura]!', verb('avere paura')],
+  ['Puoi [aver paura].', verb('avere paura')],
   ["[Dov']è la stazione?", {pos: 'adverb', term: 'dove'}],
   ['Ciao, [come stai]?', {pos: 'phrase', term: 'come stai?'}],
   ['Il panettiere vende il [pane].', noun('il', 'pane')],
