@@ -1,12 +1,14 @@
-// Gives each new word its id, rewrites content files with one word a line, and renews the manifest and the decks.
+// Gives each new word its id, rewrites content files with one word a line, and renews the files made from them.
 // Usage: node scripts/formatContent.js [file...]   (default: every topic and catalog list)
 const {randomUUID} = require('node:crypto');
 const fs = require('node:fs');
 const {
   DECKS,
   MANIFEST,
+  VERB_FORMS,
   buildDecks,
   buildManifest,
+  buildVerbForms,
   filesIn,
   readJson,
 } = require('./contentFiles');
@@ -20,6 +22,13 @@ const writeRows = (file, head, key, rows) => {
     file,
     `{\n${fields.join('')}  "${key}": [\n${lines}\n  ]\n}\n`,
   );
+};
+
+const writeEntries = (file, object) => {
+  const lines = Object.entries(object).map(
+    ([key, value]) => `  ${JSON.stringify(key)}: ${JSON.stringify(value)}`,
+  );
+  fs.writeFileSync(file, `{\n${lines.join(',\n')}\n}\n`);
 };
 
 const format = file => {
@@ -37,7 +46,5 @@ const given = process.argv.slice(2);
 const {version, topics} = buildManifest();
 writeRows(MANIFEST, {version}, 'topics', topics);
 
-const decks = Object.entries(buildDecks()).map(
-  ([tense, ids]) => `  "${tense}": ${JSON.stringify(ids)}`,
-);
-fs.writeFileSync(DECKS, `{\n${decks.join(',\n')}\n}\n`);
+writeEntries(DECKS, buildDecks());
+writeEntries(VERB_FORMS, buildVerbForms());

@@ -2,7 +2,7 @@
 import {flagOf} from './columns';
 import {read} from './connection';
 import {ACTIVE_KINDS, DUE_CARDS, INTAKE, dayParams, readyCards} from './due';
-import {IN_SCOPE, WORDS_WITH_PROGRESS, scopeParams} from './words';
+import {DETAILS, IN_SCOPE, WORDS_WITH_PROGRESS, scopeParams} from './words';
 
 // More than any session takes.
 const UNSEEN_READ = 50;
@@ -53,7 +53,7 @@ export const loadPracticeCandidates = scope =>
     const [rows, listName] = await db.json(
       `SELECT json_array(json_group_array(json_array(w.id, ${flagOf('p.due_at IS NOT NULL')},
            ${flagOf('EXISTS (SELECT 1 FROM practised WHERE word_id = w.id AND scope_id = $scopeId)')},
-           w.details ->> 'pos') ORDER BY ${TEACHING_ORDER}), ${LIST_NAME})
+           ${DETAILS} ->> 'pos') ORDER BY ${TEACHING_ORDER}), ${LIST_NAME})
        FROM ${WORDS_WITH_PROGRESS} WHERE ${IN_SCOPE[scope.kind]}`,
       scopeParams(scope),
     );

@@ -1,6 +1,7 @@
 import {CONTENT_VERSION, loadTopics} from '../content';
 import {iso} from './columns';
 import {write} from './connection';
+import {linkTwins} from './twins';
 
 const UPSERT_TOPIC = `
   INSERT INTO topic (id, name, icon, sort_order) VALUES (?, ?, ?, ?)
@@ -36,5 +37,6 @@ export const storeContent = now =>
       await db.run(UPSERT_WORDS, id, iso(now), JSON.stringify(words));
     }
     await db.script(DELETE_RETIRED_WORDS);
+    await linkTwins(db);
     await db.run('UPDATE settings SET content_version = ?', CONTENT_VERSION);
   });

@@ -3,6 +3,8 @@ import {randomUUID} from 'expo-crypto';
 import {termKey} from '../domain/text';
 import {iso} from './columns';
 import {read, write} from './connection';
+import {DUE_CARDS, dayParams} from './due';
+import {linkTwins} from './twins';
 
 const LIST = `json_object('id', id, 'name', name, 'level', level, 'catalogId', catalog_id,
   'count', (SELECT count(*) FROM word WHERE list_id = word_list.id))`;
@@ -11,6 +13,17 @@ export const loadLists = () =>
   read(db =>
     db.json(
       `SELECT json_group_array(${LIST} ORDER BY rowid DESC) FROM word_list`,
+    ),
+  );
+
+/** How many cards are due, by list id. */
+export const loadDueByList = now =>
+  read(db =>
+    db.json(
+      `SELECT json_group_object(list_id, cards) FROM (
+         SELECT list_id, count(*) AS cards FROM (${DUE_CARDS}) JOIN word ON id = word_id
+         WHERE list_id IS NOT NULL GROUP BY list_id)`,
+      dayParams(now),
     ),
   );
 
@@ -48,6 +61,7 @@ const insertWords = async (db, listId, words, source, now) => {
     iso(now),
     JSON.stringify(rows),
   );
+  await linkTwins(db, 'rowid > (SELECT max(rowid) FROM word) - ?', rows.length);
   await db.run(
     'UPDATE word_list SET updated_at = ? WHERE id = ?',
     iso(now),
@@ -114,6 +128,7 @@ export const updateWord = (id, {term, translation}, now) =>
       termKey(term),
       id,
     );
+    await linkTwins(db, 'id = ?', id);
   });
 
 // In the order in which they can be put back.

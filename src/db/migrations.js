@@ -199,6 +199,9 @@ export const MIGRATIONS = [
   INSERT INTO studied SELECT id, last_studied_at FROM topic WHERE last_studied_at IS NOT NULL;
   ALTER TABLE topic DROP COLUMN last_studied_at;
 
+  -- The built-in word that an own word clearly is. It is worked out anew whenever either changes.
+  ALTER TABLE word ADD COLUMN twin_id TEXT;
+
   CREATE TABLE practised (
     word_id TEXT NOT NULL REFERENCES word (id) ON DELETE CASCADE,
     scope_id TEXT NOT NULL,

@@ -1,6 +1,8 @@
 // The figures on Home, Topics, Stats and the summary.
+import {streakOf} from '../domain/activity';
 import {allowancesOf, withinAllowance} from '../domain/allowance';
 import {MINUTE} from '../domain/days';
+import {flagOf} from './columns';
 import {read} from './connection';
 import {
   ACTIVE_KINDS,
@@ -11,12 +13,16 @@ import {
   readyCards,
 } from './due';
 import {OPEN_SCOPE_IDS} from './sessions';
-import {WORD, WORDS_WITH_PROGRESS, flatten} from './words';
+import {MISSED_MOST, WORD, WORDS_WITH_PROGRESS, wordOf} from './words';
 
 const FAVOURITES_SHOWN = 20;
 
 const countWords = status =>
   `(SELECT count(*) FROM progress WHERE kind = 'meaning' AND status = '${status}')`;
+
+const REVIEWS_BY_DATE = `
+  SELECT json_group_object(local_date, reviews) FROM (
+    SELECT local_date, sum(reviews) AS reviews FROM daily_activity GROUP BY 1) WHERE reviews > 0`;
 
 const COMING = `FROM progress p INDEXED BY progress_by_due
   WHERE due_at > $now AND +kind IN (${ACTIVE_KINDS}) AND NOT ${isMisdated('p')}`;
@@ -27,6 +33,7 @@ const SELECT_TODAY = `
       'learning', ${countWords('learning')},
       'mastered', ${countWords('mastered')},
       'due', (SELECT count(*) FROM (${DUE_CARDS})),
+      'hasBacklog', ${flagOf(`EXISTS (SELECT 1 FROM (${DUE_CARDS}) WHERE due_at < $dayStart)`)},
       'nextDueAt', (SELECT due_at ${COMING} ORDER BY due_at LIMIT 1),
       'laterToday', (SELECT count(*) ${COMING} AND due_at < $dayEnd),
       'lastDueToday', (SELECT max(due_at) ${COMING} AND due_at < $dayEnd),
@@ -34,7 +41,10 @@ const SELECT_TODAY = `
     'ready', (${readyCards()}),
     'intake', (${INTAKE}),
     'openScopeIds', (${OPEN_SCOPE_IDS}),
+    'reviewsByDate', (${REVIEWS_BY_DATE}),
     'recentIds', (SELECT json_group_array(owner_id ORDER BY studied_at DESC) FROM studied),
+    'recentList', json((SELECT json_object('id', id, 'name', name) FROM studied JOIN word_list ON id = owner_id
+      ORDER BY studied_at DESC LIMIT 1)),
     'favourites', (
       SELECT json_group_array(${WORD} ORDER BY f.position DESC) FROM ${WORDS_WITH_PROGRESS}
       JOIN (SELECT * FROM favorite ORDER BY position DESC LIMIT ${FAVOURITES_SHOWN}) f ON f.word_id = w.id),
@@ -43,10 +53,8 @@ const SELECT_TODAY = `
 /** Where the learner stands. `counts.due` is all that Review now holds, new recall cards too. */
 export const loadToday = now =>
   read(async db => {
-    const {counts, ready, intake, favourites, ...today} = await db.json(
-      SELECT_TODAY,
-      dayParams(now),
-    );
+    const {counts, ready, intake, favourites, reviewsByDate, ...today} =
+      await db.json(SELECT_TODAY, dayParams(now));
     const allowances = allowancesOf(intake);
     const arriving = withinAllowance(Object.values(ready).flat(), allowances);
     return {
@@ -57,20 +65,33 @@ export const loadToday = now =>
         counts.laterToday > 0 ? Math.min(counts.nextDueAt, now + MINUTE) : null,
       counts: {...counts, due: counts.due + arriving.length},
       allowance: allowances.words,
-      favourites: favourites.map(flatten),
+      favourites: favourites.map(wordOf),
+      streak: streakOf(reviewsByDate, now),
     };
   });
 
+const TOTALS = `'count', count(*),
+  'mastered', count(*) FILTER (WHERE p.status = 'mastered'),
+  'learning', count(*) FILTER (WHERE p.status = 'learning')`;
+
+const SELECT_STATS = `
+  SELECT json_array((SELECT count(*) FROM word), ${countWords('learning')}, ${countWords('mastered')},
+    (${REVIEWS_BY_DATE}),
+    (SELECT json_group_object(level, json(totals)) FROM (
+      SELECT w.level, json_object(${TOTALS}) AS totals FROM ${WORDS_WITH_PROGRESS}
+      WHERE w.topic_id IS NOT NULL GROUP BY w.level)),
+    (SELECT json_group_array(json_array(${WORD}, misses))
+     FROM (${MISSED_MOST}) missed CROSS JOIN ${WORDS_WITH_PROGRESS} WHERE w.id = missed.word_id))`;
+
+/** `byLevel` covers the built-in words, and `byStatus` all. */
 export const loadStats = now =>
   read(async db => {
-    const [words, learning, mastered, reviewsByDate] = await db.json(
-      `SELECT json_array((SELECT count(*) FROM word), ${countWords('learning')}, ${countWords('mastered')},
-         json_group_object(local_date, reviews))
-       FROM (SELECT local_date, sum(reviews) AS reviews FROM daily_activity GROUP BY 1)
-       WHERE reviews > 0`,
-    );
+    const [words, learning, mastered, reviewsByDate, byLevel, missed] =
+      await db.json(SELECT_STATS);
     return {
       byStatus: {new: words - learning - mastered, learning, mastered},
+      byLevel,
+      missed: missed.map(([row, misses]) => ({...wordOf(row), misses})),
       reviewsByDate,
       now,
     };
@@ -81,11 +102,7 @@ export const loadTopicTotals = (level, now) =>
   read(db =>
     db.json(
       `SELECT json_group_object(topic_id, json(totals)) FROM (
-         SELECT w.topic_id, json_object(
-           'count', count(*),
-           'mastered', count(*) FILTER (WHERE p.status = 'mastered'),
-           'learning', count(*) FILTER (WHERE p.status = 'learning'),
-           'due', total(due.cards)) AS totals
+         SELECT w.topic_id, json_object(${TOTALS}, 'due', total(due.cards)) AS totals
          FROM ${WORDS_WITH_PROGRESS}
            LEFT JOIN (SELECT word_id, count(*) AS cards FROM (${DUE_CARDS}) GROUP BY 1) due ON due.word_id = w.id
          WHERE w.topic_id IS NOT NULL AND ($level IS NULL OR w.level = $level)

@@ -1,8 +1,14 @@
-import {NEW_PROGRESS, progressAfter} from '../domain/scheduler';
+import {NEW_PROGRESS, knownProgress, progressAfter} from '../domain/scheduler';
 import {objectOf} from './columns';
 import {read, write} from './connection';
 import {isMisdated} from './due';
-import {WORD, WORDS_WITH_PROGRESS, flatten} from './words';
+import {
+  IN_SCOPE,
+  WORD,
+  WORDS_WITH_PROGRESS,
+  scopeParams,
+  wordOf,
+} from './words';
 
 const SELECT_WORD = `
   SELECT json_array(${WORD}, w.list_id,
@@ -19,7 +25,7 @@ const selectWord = async (db, id, now) => {
   }
   const [word, listId, collection, schedules, misdatedKinds] = row;
   return {
-    ...flatten(word),
+    ...wordOf(word),
     listId,
     collection,
     schedules: {meaning: NEW_PROGRESS, ...schedules},
@@ -56,6 +62,33 @@ export const changeProgress = (wordId, action, now) =>
         after: revised(progressAfter(schedules[kind], action, now)),
       })),
     );
+  });
+
+/**
+ * Masters those of `wordIds` that have not begun, with their returns spread out.
+ * Resolves to a function that makes them new again, but for any that have moved on since.
+ */
+export const markKnown = (wordIds, now) =>
+  write(async db => {
+    const unseen = await db.json(
+      `SELECT json_group_array(w.id ORDER BY w.position) FROM ${WORDS_WITH_PROGRESS}
+       WHERE ${IN_SCOPE.chosen} AND p.due_at IS NULL`,
+      scopeParams({wordIds}),
+    );
+    const changes = unseen.map((wordId, index) => ({
+      wordId,
+      kind: 'meaning',
+      after: revised(knownProgress(index, unseen.length, now)),
+    }));
+    await storeProgress(db, changes);
+    return () =>
+      write(() =>
+        db.run(
+          `DELETE FROM progress WHERE (word_id, kind, revision) IN (
+             SELECT value ->> 'wordId', 'meaning', value ->> '$.after.revision' FROM json_each(?))`,
+          JSON.stringify(changes),
+        ),
+      );
   });
 
 /** Clears every schedule and log. Lists, favourites and settings stay. */

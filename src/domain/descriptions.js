@@ -51,6 +51,8 @@ export const describePlan = ({session, dueCount, newCount, rest}) => {
 export const describeChoice = studyLabel =>
   `${studyLabel} schedules reviews. Practise schedules nothing.`;
 
-/** "A2 · 24 words". */
-export const describeList = ({level, count}) =>
-  [level, countOf(count, 'word')].filter(Boolean).join(' · ');
+/** "A2 · 24 words · 3 due". */
+export const describeList = ({level, count, due}) =>
+  [level, countOf(count, 'word'), due && `${formatCount(due)} due`]
+    .filter(Boolean)
+    .join(' · ');

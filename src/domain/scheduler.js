@@ -6,7 +6,8 @@ export const RATINGS = ['again', 'hard', 'good', 'easy'];
 export const isRating = action => RATINGS.includes(action);
 
 const AGAIN_MINUTES = 10;
-const MASTERED_DAYS = 21;
+export const MASTERED_DAYS = 21;
+const KNOWN_DAYS = 180;
 const LONGEST_DAYS = 36500;
 const LOWEST_EASE = 130;
 const EASE_STEP = {again: 0, hard: -15, good: 0, easy: 15};
@@ -111,3 +112,14 @@ export const progressAfter = (progress, action, now, slot) => ({
     ? rate(progress, action, now, slot)
     : UNRATED_CHANGES[action](progress, now)),
 });
+
+/**
+ * The progress of one of `count` words that the learner says they know. Their returns are spread
+ * evenly, and the first word, which is the commonest, waits longest.
+ */
+export const knownProgress = (index, count, now) => {
+  const share = (count - 1 - index) / (count - 1 || 1);
+  const intervalDays =
+    MASTERED_DAYS + Math.round(share * (KNOWN_DAYS - MASTERED_DAYS));
+  return progressAfter({...NEW_PROGRESS, intervalDays}, 'markMastered', now);
+};

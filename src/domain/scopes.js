@@ -18,6 +18,11 @@ export const FAVOURITES_SCOPE = scopeOf(
   'Favourites',
 );
 
+export const MISSED_SCOPE = scopeOf('missed', 'missed', 'Missed most');
+
+/** The words of a `status`, to look through. */
+export const statusScope = status => scopeOf('status', status);
+
 export const topicScope = ({id, name}, level) =>
   scopeOf(
     'topic',
@@ -50,8 +55,9 @@ export const scopeById = id => {
     return deckScope(id);
   }
   return (
-    [DUE_SCOPE, FAVOURITES_SCOPE, DRILL_SCOPE].find(scope => scope.id === id) ??
-    listScope({id})
+    [DUE_SCOPE, FAVOURITES_SCOPE, MISSED_SCOPE, DRILL_SCOPE].find(
+      scope => scope.id === id,
+    ) ?? listScope({id})
   );
 };
 

@@ -1,40 +1,117 @@
+// Finds words by any form or meaning, as people type them.
+import VERB_FORMS from '../content/verbForms.json';
 import {formsOf} from './grammar';
-import {foldForSearch, searchKey} from './text';
-import {frontOf} from './words';
+import {coreOf, coresOf, plainOf} from './searchKeys';
+import {cleanText, termKey} from './text';
+import {frontOf, isVerb} from './words';
 
-// Each form and sense has a line of its own, so that a whole one can be told from a part.
-const linesOf = word => {
-  const senses = word.translation.split(/[,;] /);
-  const lines = [
-    frontOf(word),
-    ...formsOf(word).map(form => form.text),
-    ...senses,
-    ...senses.map(sense => sense.replace(/^to /, '')),
-    word.translation,
-  ];
-  return foldForSearch(`\n ${lines.join(' \n ')} \n`);
+// A word is searched as one line, whose parts are told apart by characters that no stored text holds.
+const HEAD = '\x01';
+const FIRST_SENSE = '\x02';
+const END = '\x03';
+const NEXT_LINE = '\x04';
+
+/** The cores of a word's forms. Those of the verbs are bundled, since conjugating them all is slow. */
+export const formKeysOf = word =>
+  (isVerb(word) && VERB_FORMS[word.term]?.split(',')) || coresOf(word);
+
+const lineOf = word => {
+  const senses = word.translation.replace(/[,;(]/g, ` ${END} `);
+  const line = `${HEAD} ${word.term} ${END}${FIRST_SENSE} ${senses} ${END}`;
+  return word.pos
+    ? `${line} ${formKeysOf(word).join(` ${END} `)} ${END}${HEAD} ${frontOf(word)} ${END}`
+    : line;
+};
+
+/** What a line must hold for each rank, best first. */
+const patternsOf = key => ({
+  exact: [HEAD, FIRST_SENSE, `${FIRST_SENSE} to`, END, `${END} to`].map(
+    start => `${start} ${key} ${END}`,
+  ),
+  partial: [
+    ` ${key} `,
+    `${HEAD} ${key}`,
+    `${FIRST_SENSE} ${key}`,
+    `${FIRST_SENSE} to ${key}`,
+    ` ${key}`,
+    key,
+  ],
+});
+
+const keyOf = text => plainOf(cleanText(text)).trim();
+
+/** The forms of `word` that the end of `key` spells, and how many of its words they leave out. */
+const formsSpelt = (word, key) => {
+  const forms = word.pos ? formsOf(word) : [{text: word.term}];
+  const keys = forms.map(form => keyOf(form.text));
+  const typed = key.split(' ');
+  const leading = typed.length - coreOf(key).split(' ').length;
+  for (let skipped = 0; skipped <= leading; skipped++) {
+    const rest = typed.slice(skipped).join(' ');
+    if (keys.includes(rest)) {
+      return {forms: forms.filter((_, at) => keys[at] === rest), skipped};
+    }
+  }
+  return {forms: [], skipped: leading + 1};
+};
+
+/** "andremo: futuro of andare", where `query` is a form of `word` other than its term. */
+export const describeMatch = (word, query) => {
+  const key = keyOf(query);
+  if (!word.pos || !formKeysOf(word).includes(coreOf(key))) {
+    return null;
+  }
+  const {forms} = formsSpelt(word, key);
+  const labels = new Set(forms.map(form => form.label));
+  if (labels.size > 1) {
+    labels.delete('form');
+  }
+  return forms.length > 0 && !labels.has(undefined)
+    ? `${forms[0].text}: ${[...labels].join(' or ')} of ${word.term}`
+    : null;
+};
+
+/** Where the query has more words or an accent, the matches that account for those lead. */
+const closestFirst = (matches, query, key) => {
+  const accented = /[àèéìòù]/.exec(termKey(query))?.[0];
+  if (!accented && coreOf(key) === key) {
+    return matches;
+  }
+  const distanceOf = word => {
+    const {forms, skipped} = formsSpelt(word, key);
+    const hasAccent = forms.some(form => form.text.includes(accented));
+    return 2 * skipped + (hasAccent ? 0 : 1);
+  };
+  return matches
+    .map(word => [distanceOf(word), word])
+    .sort(([a], [b]) => a - b)
+    .map(([, word]) => word);
 };
 
 /**
- * Returns a search over `words` in both languages that ignores case and accents.
- * Whole forms and senses rank first, then whole words, starts of words and other matches.
+ * Returns `query => words`. Whole terms, senses and forms rank first, then whole words, starts of
+ * words and other matches. Within a rank, `words` keep their order.
  */
 export const createSearch = words => {
-  let index;
+  const lines = plainOf(words.map(lineOf).join(NEXT_LINE)).split(NEXT_LINE);
   return query => {
-    const key = searchKey(query);
+    const key = keyOf(query);
     if (!key) {
-      return words;
+      return [];
     }
-    index ??= words.map(linesOf);
-    const patterns = [`\n ${key} \n`, ` ${key} `, ` ${key}`, key];
+    const core = coreOf(key);
+    const variants = [...new Set([key, core])].map(patternsOf);
+    const exact = variants.flatMap(each => each.exact);
+    const patterns = [...exact, ...variants.flatMap(each => each.partial)];
     const ranks = patterns.map(() => []);
-    index.forEach((lines, position) => {
-      if (lines.includes(key)) {
-        const rank = patterns.findIndex(pattern => lines.includes(pattern));
-        ranks[rank].push(words[position]);
+    words.forEach((word, at) => {
+      const line = lines[at];
+      if (line.includes(core)) {
+        ranks[patterns.findIndex(pattern => line.includes(pattern))].push(word);
       }
     });
-    return ranks.flat();
+    return closestFirst(ranks.slice(0, exact.length).flat(), query, key).concat(
+      ...ranks.slice(exact.length),
+    );
   };
 };

@@ -28,3 +28,9 @@ export const formatCount = count =>
 /** "1 word", "1,200 words". */
 export const countOf = (count, noun) =>
   `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** A share in percent, rounded down, so that 100% means every one and 0% none. */
+export const formatShare = (part, whole) => {
+  const percent = whole && Math.floor((100 * part) / whole);
+  return part > 0 && percent === 0 ? '<1%' : `${percent}%`;
+};

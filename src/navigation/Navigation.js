@@ -52,6 +52,10 @@ const Navigation = () => {
         <Stack.Screen name="WordForm" component={Later} />
         <Stack.Screen name="Import" component={Later} />
         <Stack.Screen name="Catalog" component={Later} />
+        <Stack.Screen name="CatalogList" component={Later} />
+        <Stack.Screen name="Search" component={Later} />
+        <Stack.Screen name="StatusWords" component={Later} />
+        <Stack.Screen name="KnownWords" component={Later} />
       </Stack.Navigator>
     </NavigationContainer>
   );

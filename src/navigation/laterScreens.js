@@ -1,6 +1,9 @@
 // Every screen but Home, under the name of its route. On the web they arrive as one file just after
 // Home has drawn. Each feature starts up, with its libraries, when one of its screens is first used.
-export {CatalogScreen as Catalog} from '../features/catalog';
+export {
+  CatalogListScreen as CatalogList,
+  CatalogScreen as Catalog,
+} from '../features/catalog';
 export {
   ConjugateScreen as Conjugate,
   DrillScreen as Drill,
@@ -13,10 +16,15 @@ export {
   ListsScreen as Lists,
   WordFormScreen as WordForm,
 } from '../features/lists';
+export {
+  SearchScreen as Search,
+  StatusWordsScreen as StatusWords,
+} from '../features/search';
 export {SettingsScreen as Settings} from '../features/settings';
 export {StatsScreen as Stats} from '../features/stats';
 export {StudyScreen as Study} from '../features/study';
 export {
+  KnownWordsScreen as KnownWords,
   TopicDetailScreen as TopicDetail,
   TopicsScreen as Topics,
 } from '../features/topics';

@@ -9,13 +9,16 @@ const WATCH_MS = 500;
 /**
  * Returns {data, error, retry} for `load(now)`, and keeps it fresh while its screen is in front:
  * after each commit, on return to the app, at midnight, and at the result's `staleAt`. `load` must keep its identity
- * between renders.
+ * between renders, and is null while nothing is wanted.
  */
 export const useLiveQuery = load => {
   const [result, setResult] = useState(() => peekQuery(load));
 
   useFocusEffect(
     useCallback(() => {
+      if (!load) {
+        return;
+      }
       let latest;
       const refresh = () => {
         const request = runQuery(load);

@@ -38,7 +38,7 @@ export const PALETTES = {
     outline: '#6C9BB8',
     star: '#FFCB3A',
     selected: '#1C5B83',
-    track: '#0A1F2E',
+    track: '#2F5C7A',
     onFill: ON_FILL,
     scrim: 'rgba(0, 0, 0, 0.65)',
     shadow: 'rgba(0, 0, 0, 0.35)',
@@ -52,6 +52,14 @@ export const STATUS_LOOKS = {
   mastered: {label: 'Mastered', fill: 'green'},
 };
 
+/** How Home names the totals of two statuses. */
+export const TOTAL_LOOKS = {
+  mastered: {label: 'Learned', icon: 'ribbon', fill: 'green'},
+  learning: {label: 'In progress', icon: 'trending-up', fill: 'yellow'},
+};
+
+export const LIST_LOOK = {icon: 'albums', fill: 'cyan'};
+
 const TOPIC_FILLS = ['cyan', 'yellow', 'coral', 'green', 'blue'];
 
 export const topicFill = ({sortOrder}) =>
@@ -64,7 +72,7 @@ export const SIZE = {
   button: 56,
   gutter: 16,
   card: 600,
-  tab: 760,
+  twoColumns: 700,
   page: 1040,
 };
 

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {
   buildDecks,
   buildManifest,
+  buildVerbForms,
   filesIn,
   readJson,
 } from '../../scripts/contentFiles';
@@ -10,6 +11,7 @@ import catalog from '../../src/content/catalog';
 import decks from '../../src/content/decks.json';
 import manifest from '../../src/content/manifest.json';
 import topics from '../../src/content/topics';
+import verbForms from '../../src/content/verbForms.json';
 import {findInExample, formsOf} from '../../src/domain/grammar';
 import {LEVELS} from '../../src/domain/words';
 import {cleanText, termKey} from '../../src/domain/text';
@@ -95,12 +97,13 @@ test('every entry fits the schema', () => {
   expect(termsWhere(word => !entrySchema.safeParse(word).success)).toEqual([]);
 });
 
-test('every file is bundled, and the manifest and decks are current (npm run content)', () => {
+test('every file is bundled, and those made from them are current (npm run content)', () => {
   const idsOnDisk = folder => filesIn(folder).map(file => readJson(file).id);
   expect(topics.map(({id}) => id).sort()).toEqual(idsOnDisk('topics').sort());
   expect(catalog.map(({id}) => id).sort()).toEqual(idsOnDisk('catalog').sort());
   expect(manifest).toEqual(buildManifest());
   expect(decks).toEqual(buildDecks());
+  expect(verbForms).toEqual(buildVerbForms());
 });
 
 test('there are 20 topics, 2,000 words and 400 verbs, with essere, avere and fare among the first', () => {

@@ -111,7 +111,7 @@ describe('refusals', () => {
     ['il zzzz', 'en'],
     ['constructor', 'en'],
     ['?', 'en'],
-    ['il vicino', 'es'],
+    ['Un caffè, per favore.', 'es'],
   ])('%s has no translation in %s', async (term, to) =>
     expectRefusal(await post(bodyFor(term, to)), 404, 'unknown_word'),
   );

@@ -91,6 +91,8 @@ const flattenText = node =>
 
 export const textOf = id => flattenText(screen.getByTestId(id));
 
+export const textsOf = id => screen.queryAllByTestId(id).map(flattenText);
+
 export const shows = id => screen.queryAllByTestId(id).length > 0;
 
 export const progressOf = (term, kind = 'meaning') =>

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from './AppText';
 
-/** A title over a line of detail, taking up the room that is left. */
-const Labelled = ({title, detail, variant = 'subhead', lang}) => (
+/** A title over a line of detail and a note, taking up the room that is left. */
+const Labelled = ({title, detail, note, variant = 'subhead', lang}) => (
   <View style={styles.text}>
     <AppText variant={variant} lang={lang} bold>
       {title}
@@ -10,6 +10,11 @@ const Labelled = ({title, detail, variant = 'subhead', lang}) => (
     {detail ? (
       <AppText variant="caption" tone="muted">
         {detail}
+      </AppText>
+    ) : null}
+    {note ? (
+      <AppText variant="caption" bold>
+        {note}
       </AppText>
     ) : null}
   </View>

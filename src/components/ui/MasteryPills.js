@@ -1,28 +1,45 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from './AppText';
 import Row from './Row';
-import {themed} from '../../theme';
+import {formatShare} from '../../domain/text';
+import {FILLS, themed} from '../../theme';
 
 const PILL_STARTS = [0, 20, 40, 60, 80];
+// A single word fills this much, so that it can be seen.
+const LEAST_PERCENT = 3;
 
-const MasteryPills = ({percent}) => {
+const percentOf = (part, count) =>
+  part && Math.max(LEAST_PERCENT, (100 * part) / count);
+
+/** Five pills that fill with the mastered words and then the learning ones, and the mastered share. */
+const MasteryPills = ({count, mastered, learning}) => {
   const styles = useStyles();
+  const masteredEnd = percentOf(mastered, count);
+  const fills = [
+    [masteredEnd + percentOf(learning, count), styles.learning],
+    [masteredEnd, styles.mastered],
+  ];
   return (
     <Row gap={3}>
       {PILL_STARTS.map(start => (
         <View key={start} style={styles.pill}>
-          {percent > start && (
-            <View
-              style={[
-                styles.filled,
-                {width: `${Math.min(100, (percent - start) * 5)}%`},
-              ]}
-            />
+          {fills.map(
+            ([end, fill], layer) =>
+              end > start && (
+                <View
+                  key={layer}
+                  style={[
+                    styles.fill,
+                    fill,
+                    {width: `${Math.min(100, (end - start) * 5)}%`},
+                  ]}
+                />
+              ),
           )}
         </View>
       ))}
       <AppText variant="caption" tone="muted" bold style={styles.figure}>
-        {percent}%
+        {formatShare(mastered, count)}
       </AppText>
     </Row>
   );
@@ -37,7 +54,9 @@ const useStyles = themed(colors =>
       overflow: 'hidden',
       backgroundColor: colors.track,
     },
-    filled: {flex: 1, backgroundColor: colors.marks.green},
+    fill: {position: 'absolute', height: '100%'},
+    learning: {backgroundColor: FILLS.yellow},
+    mastered: {backgroundColor: colors.marks.green},
     figure: {marginLeft: 5},
   }),
 );

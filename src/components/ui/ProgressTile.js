@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {countOf} from '../../domain/text';
+import {countOf, formatShare} from '../../domain/text';
 import AppText from './AppText';
 import Bubble from './Bubble';
 import Labelled from './Labelled';
@@ -19,8 +19,7 @@ const ProgressTile = ({
   isPaused,
   ...props
 }) => {
-  // Rounded down, so that 100% means every one.
-  const percent = count && Math.floor((100 * mastered) / count);
+  const share = `${formatShare(mastered, count)} mastered`;
   const news =
     (isPaused && 'Paused') ||
     (due > 0 && `${due} due`) ||
@@ -28,7 +27,7 @@ const ProgressTile = ({
   const size = countOf(count, noun);
   return (
     <Panel
-      aria-label={[title, bubble.label, size, `${percent}% mastered`, news]
+      aria-label={[title, bubble.label, size, share, news]
         .filter(Boolean)
         .join(', ')}
       style={styles.tile}
@@ -46,7 +45,7 @@ const ProgressTile = ({
         )}
       </Row>
       <Labelled title={title} detail={size} />
-      <MasteryPills percent={percent} />
+      <MasteryPills count={count} mastered={mastered} learning={learning} />
     </Panel>
   );
 };

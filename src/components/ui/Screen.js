@@ -16,7 +16,7 @@ const Screen = ({title, tab, actions, wide, fixed, footer, children}) => {
     paddingRight: insets.right,
     paddingBottom: tab ? 0 : insets.bottom,
   };
-  const column = [styles.column, tab && styles.tab, wide && styles.wide];
+  const column = [styles.column, wide && styles.wide];
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View role="main" style={[styles.fill, safeArea]}>
@@ -51,7 +51,6 @@ const useStyles = themed(colors =>
       maxWidth: SIZE.card + 2 * SIZE.gutter,
       alignSelf: 'center',
     },
-    tab: {maxWidth: SIZE.tab},
     wide: {maxWidth: SIZE.page},
     content: {flexGrow: 1, gap: 12, padding: SIZE.gutter, paddingTop: 4},
     footer: {gap: 8, paddingHorizontal: SIZE.gutter, paddingVertical: 12},

@@ -6,7 +6,7 @@ const TILE_WIDTH = 140;
 /** Lays its keyed children out in the first of `columnCounts` that fits, or else in one column. */
 const TileGrid = ({columnCounts, children}) => {
   const {width, fontScale} = useWindowDimensions();
-  const room = Math.min(width, SIZE.tab) - 2 * SIZE.gutter;
+  const room = Math.min(width, SIZE.page) - 2 * SIZE.gutter;
   const columns =
     columnCounts.find(count => count * TILE_WIDTH * fontScale <= room) ?? 1;
   return (

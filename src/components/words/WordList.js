@@ -1,55 +1,86 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useMemo, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {createSearch} from '../../domain/search';
-import {SIZE} from '../../theme';
+import {StyleSheet} from 'react-native';
 import AppText from '../ui/AppText';
-import ListCell from '../ui/ListCell';
+import QueryFallback from '../ui/QueryFallback';
+import Rows from '../ui/Rows';
 import TextField from '../ui/TextField';
+import NoMatch from './NoMatch';
+import WordRow from './WordRow';
+import useSearch from './useSearch';
 
 const NONE = [];
-const STAY_PUT = {disabled: true};
-const Gap = () => <View style={styles.gap} />;
+const plainRow = props => <WordRow {...props} />;
+const typeOf = item => typeof item;
 
 /**
  * A searchable list of `words` under a `header`, which steps aside during a search so that
- * results show above the keyboard. `renderRow` gets {word, onOpen, searching}.
+ * results show above the keyboard. `renderRow` gets {word, onOpen, query}. With `reachesOut`,
+ * matches from the rest of the app follow, and with `autoFocus` the search is all there is.
  */
-const WordList = ({words = NONE, header, empty, renderRow}) => {
+const WordList = ({
+  words = NONE,
+  header,
+  empty,
+  renderRow = plainRow,
+  reachesOut,
+  autoFocus,
+}) => {
   const navigation = useNavigation();
   const list = useRef();
-  const [query, setQuery] = useState('');
-  const search = useMemo(() => createSearch(words), [words]);
-  const found = useMemo(() => search(query), [search, query]);
-  const searching = query.trim() !== '';
+  const [text, setText] = useState('');
+  const [isInUse, setIsInUse] = useState(autoFocus);
+  const query = text.trim();
+  const {here, elsewhere, everywhere} = useSearch(
+    words,
+    query,
+    reachesOut && (isInUse || query),
+  );
+  const items = useMemo(
+    () =>
+      elsewhere?.length > 0
+        ? here.concat(autoFocus ? [] : 'Elsewhere in the app', elsewhere)
+        : here,
+    [here, elsewhere, autoFocus],
+  );
 
   const handleOpen = useCallback(
     word => navigation.navigate('WordDetail', {wordId: word.id}),
     [navigation],
   );
-  const handleSearch = text => {
-    setQuery(text);
+  const handleSearch = typed => {
+    setText(typed);
     list.current.scrollToOffset({offset: 0, animated: false});
   };
+  const renderItem = ({item, index}) =>
+    typeof item === 'string' ? (
+      <AppText bold role="heading" aria-level={2} style={styles.heading}>
+        {item}
+      </AppText>
+    ) : (
+      (index < here.length ? renderRow : plainRow)({
+        word: item,
+        onOpen: handleOpen,
+        query,
+      })
+    );
+  const noMatch =
+    reachesOut && !elsewhere ? (
+      <QueryFallback {...everywhere} />
+    ) : (
+      <NoMatch query={query} />
+    );
 
   return (
-    <FlashList
+    <Rows
       ref={list}
-      data={found}
-      renderItem={({item}) =>
-        renderRow({word: item, onOpen: handleOpen, searching})
-      }
-      maintainVisibleContentPosition={STAY_PUT}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      drawDistance={120}
-      CellRendererComponent={ListCell}
-      ItemSeparatorComponent={Gap}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {!searching && header}
-          {words.length > 0 && (
+      data={items}
+      renderItem={renderItem}
+      getItemType={typeOf}
+      header={
+        <>
+          {!query && header}
+          {(autoFocus || words.length > 0) && (
             <TextField
               label="Search words"
               hideLabel
@@ -59,29 +90,19 @@ const WordList = ({words = NONE, header, empty, renderRow}) => {
               clearButtonMode="always"
               autoCapitalize="none"
               autoCorrect={false}
-              value={query}
+              autoFocus={autoFocus}
+              value={text}
+              onFocus={() => setIsInUse(true)}
               onChangeText={handleSearch}
             />
           )}
-        </View>
+        </>
       }
-      ListEmptyComponent={
-        searching && words.length > 0 ? (
-          <AppText tone="muted" center>
-            No word here matches “{query.trim()}”.
-          </AppText>
-        ) : (
-          empty
-        )
-      }
+      ListEmptyComponent={query ? noMatch : empty}
     />
   );
 };
 
-const styles = StyleSheet.create({
-  content: {paddingHorizontal: SIZE.gutter, paddingBottom: SIZE.gutter},
-  header: {gap: 16, paddingTop: 4, paddingBottom: 12},
-  gap: {height: 6},
-});
+const styles = StyleSheet.create({heading: {paddingTop: 8}});
 
 export default WordList;

@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {describeMatch} from '../../domain/search';
 import {frontOf} from '../../domain/words';
 import {RADIUS, themed} from '../../theme';
 import Labelled from '../ui/Labelled';
@@ -7,8 +8,14 @@ import StarButton from './StarButton';
 import StatusBadge from './StatusBadge';
 import Tappable from '../ui/Tappable';
 
+/** Which form a search found, and where the word is if it was found outside the list. */
+const noteOf = (word, query) =>
+  [describeMatch(word, query), word.collection, word.collection && word.level]
+    .filter(Boolean)
+    .join(' · ');
+
 /** A word in a list. `asked` is the live card's prompt, shown alone so as to keep its answer back. */
-const WordRow = ({word, asked, onOpen}) => {
+const WordRow = ({word, query, asked, onOpen}) => {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -20,6 +27,7 @@ const WordRow = ({word, asked, onOpen}) => {
           lang={asked ? asked.lang : 'it'}
           title={asked?.text ?? frontOf(word)}
           detail={asked ? 'On the card now' : word.translation}
+          note={query && noteOf(word, query)}
         />
         <StatusBadge status={word.status} />
       </Tappable>

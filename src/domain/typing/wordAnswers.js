@@ -16,7 +16,7 @@ const INDEFINITE = {
 };
 
 // Where the English names a man, the feminine is another word.
-const MALE = /\b(boyfriend|father|brother|god|widower)\b/;
+const MALE = /\b(boyfriend|(grand)?father|brother|god|widower)\b/;
 
 const splitArticle = text => {
   const [, whole, elided, noun] = tidy(text).match(ARTICLE) ?? [];

@@ -1,34 +1,30 @@
-import Button from '../../components/ui/Button';
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
 import Labelled from '../../components/ui/Labelled';
 import Panel from '../../components/ui/Panel';
-import useSingleFlight from '../../components/hooks/useSingleFlight';
-import {createList} from '../../db/lists';
+import Tappable from '../../components/ui/Tappable';
 import {describeList} from '../../domain/descriptions';
-import {tryToSave} from '../../store/toastStore';
+import AddButton from './AddButton';
 
-const CatalogRow = ({entry: {id, title, level, words}, added}) => {
-  const [handleAdd] = useSingleFlight(async () => {
-    const list = {name: title, level, origin: 'catalog', catalogId: id, words};
-    await tryToSave(createList(list, Date.now()));
-  });
-  const label = added ? 'Added' : 'Add';
+const CatalogRow = ({entry, lists}) => {
+  const navigation = useNavigation();
+  const {id, title, level, words} = entry;
   return (
     <Panel row>
-      <Labelled
-        title={title}
-        detail={describeList({level, count: words.length})}
-      />
-      <Button
-        small
-        icon={added ? 'checkmark' : 'add'}
-        label={label}
-        aria-label={`${label}: ${title}`}
-        testID={`catalog-${id}`}
-        disabled={added}
-        onPress={handleAdd}
-      />
+      <Tappable
+        testID={`read-${id}`}
+        style={styles.title}
+        onPress={() => navigation.navigate('CatalogList', {catalogId: id})}>
+        <Labelled
+          title={title}
+          detail={describeList({level, count: words.length})}
+        />
+      </Tappable>
+      <AddButton small entry={entry} lists={lists} />
     </Panel>
   );
 };
+
+const styles = StyleSheet.create({title: {flex: 1}});
 
 export default CatalogRow;

@@ -13,16 +13,12 @@ const CatalogScreen = () => {
   return (
     <Screen title="Catalog">
       <AppText tone="muted">
-        Add a list to get your own copy, which you can edit.
+        Tap a list to read it. Add it to get your own copy, which you can edit.
       </AppText>
       <QueryFallback {...lists} />
       {lists.data &&
         BY_LEVEL.map(entry => (
-          <CatalogRow
-            key={entry.id}
-            entry={entry}
-            added={lists.data.some(list => list.catalogId === entry.id)}
-          />
+          <CatalogRow key={entry.id} entry={entry} lists={lists.data} />
         ))}
     </Screen>
   );

@@ -1,1 +1,2 @@
 export {default as CatalogScreen} from './CatalogScreen';
+export {default as CatalogListScreen} from './CatalogListScreen';

@@ -9,7 +9,7 @@ import useStartStudy from '../../components/hooks/useStartStudy';
 import {describeOutlook} from '../../domain/descriptions';
 import {DUE_SCOPE} from '../../domain/scopes';
 
-const DuePanel = ({counts, now}) => {
+const DuePanel = ({counts, allowance, now}) => {
   const startStudy = useStartStudy();
   const outlook = describeOutlook(counts, now);
   if (counts.due === 0) {
@@ -19,6 +19,10 @@ const DuePanel = ({counts, now}) => {
         <Labelled
           title="Nothing due – start a topic"
           detail={outlook ?? 'Words you study come back here for review.'}
+          note={
+            allowance === 0 &&
+            'Today’s new words are done. You can still practise.'
+          }
         />
       </Panel>
     );
@@ -36,6 +40,10 @@ const DuePanel = ({counts, now}) => {
         <Labelled
           title={counts.due === 1 ? 'card due today' : 'cards due today'}
           detail={outlook}
+          note={
+            counts.hasBacklog &&
+            'Catch up before new words. You can stop at any card.'
+          }
         />
       </Row>
       <Button

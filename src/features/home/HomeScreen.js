@@ -1,4 +1,6 @@
 import {StyleSheet, View} from 'react-native';
+import Columns from '../../components/ui/Columns';
+import IconButton from '../../components/ui/IconButton';
 import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
 import {loadHome} from '../../store/unfinished';
@@ -6,22 +8,45 @@ import {useLiveQuery} from '../../store/useLiveQuery';
 import ContinuePanel from './ContinuePanel';
 import DuePanel from './DuePanel';
 import FavouritesStrip from './FavouritesStrip';
-import QuickTopics from './QuickTopics';
+import QuickStarts from './QuickStarts';
+import Streak from './Streak';
 import Totals from './Totals';
 
-const HomeScreen = () => {
+const HomeScreen = ({navigation}) => {
   const home = useLiveQuery(loadHome);
   const {data} = home;
   return (
-    <Screen title="Ciao!" tab>
+    <Screen
+      title="Ciao!"
+      tab
+      wide
+      actions={
+        <>
+          {data?.streak > 0 && <Streak days={data.streak} />}
+          <IconButton
+            icon="search"
+            size={28}
+            label="Search"
+            testID="open-search"
+            onPress={() => navigation.navigate('Search')}
+          />
+        </>
+      }>
       {data ? (
         <View style={styles.sections}>
-          <View style={styles.today}>
-            {data.unfinished && <ContinuePanel unfinished={data.unfinished} />}
-            <DuePanel counts={data.counts} now={data.now} />
-            <Totals counts={data.counts} />
-          </View>
-          <QuickTopics recentIds={data.recentIds} allowance={data.allowance} />
+          <Columns
+            gap={20}
+            first={
+              <View style={styles.today}>
+                {data.unfinished && (
+                  <ContinuePanel unfinished={data.unfinished} />
+                )}
+                <DuePanel {...data} />
+                <Totals counts={data.counts} />
+              </View>
+            }
+            second={<QuickStarts {...data} />}
+          />
           <FavouritesStrip
             words={data.favourites}
             count={data.favouriteCount}

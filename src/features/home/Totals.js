@@ -1,39 +1,37 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/ui/AppText';
 import Bubble from '../../components/ui/Bubble';
 import Panel from '../../components/ui/Panel';
 import Row from '../../components/ui/Row';
+import {TOTAL_LOOKS} from '../../theme';
 
-const Total = ({label, count, icon, fill, testID}) => (
-  <Panel row accessible style={styles.total}>
-    <Bubble icon={icon} fill={fill} size={36} />
-    <View>
-      <AppText variant="title" testID={testID}>
-        {count}
-      </AppText>
-      <AppText variant="caption" tone="muted">
-        {label}
-      </AppText>
-    </View>
-  </Panel>
-);
+const Total = ({status, counts, testID}) => {
+  const navigation = useNavigation();
+  const {label, icon, fill} = TOTAL_LOOKS[status];
+  return (
+    <Panel
+      row
+      testID={`open-${status}`}
+      style={styles.total}
+      onPress={() => navigation.navigate('StatusWords', {status})}>
+      <Bubble icon={icon} fill={fill} size={36} />
+      <View>
+        <AppText variant="title" testID={testID}>
+          {counts[status]}
+        </AppText>
+        <AppText variant="caption" tone="muted">
+          {label}
+        </AppText>
+      </View>
+    </Panel>
+  );
+};
 
 const Totals = ({counts}) => (
   <Row wrap gap={10}>
-    <Total
-      label="Learned"
-      count={counts.mastered}
-      icon="ribbon"
-      fill="green"
-      testID="learned-count"
-    />
-    <Total
-      label="In progress"
-      count={counts.learning}
-      icon="trending-up"
-      fill="yellow"
-      testID="in-progress-count"
-    />
+    <Total status="mastered" counts={counts} testID="learned-count" />
+    <Total status="learning" counts={counts} testID="in-progress-count" />
   </Row>
 );
 

@@ -96,12 +96,11 @@ const ListEditorScreen = ({navigation, route}) => {
               message="Add the first word to this list."
             />
           }
-          renderRow={({word, onOpen}) => (
+          renderRow={row => (
             // The key stops a recycled row from inheriting an open swipe.
             <SwipeableWord
-              key={word.id}
-              word={word}
-              onOpen={onOpen}
+              key={row.word.id}
+              {...row}
               onDelete={deleteWithUndo}
             />
           )}

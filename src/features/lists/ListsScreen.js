@@ -7,23 +7,41 @@ import IconButton from '../../components/ui/IconButton';
 import Labelled from '../../components/ui/Labelled';
 import Panel from '../../components/ui/Panel';
 import QueryFallback from '../../components/ui/QueryFallback';
+import Rows from '../../components/ui/Rows';
 import Screen from '../../components/ui/Screen';
-import {loadLists} from '../../db/lists';
+import {loadDueByList, loadLists} from '../../db/lists';
 import {describeList} from '../../domain/descriptions';
 import {useLiveQuery} from '../../store/useLiveQuery';
+import {LIST_LOOK} from '../../theme';
 import ListSources from './ListSources';
 
+const loadListsWithDue = async now => {
+  const [lists, due] = await Promise.all([loadLists(), loadDueByList(now)]);
+  return lists.map(list => ({...list, due: due[list.id]}));
+};
+
 const ListsScreen = ({navigation}) => {
-  const lists = useLiveQuery(loadLists);
+  const lists = useLiveQuery(loadListsWithDue);
   const [menuOpen, setMenuOpen] = useState(false);
   const handleChoose = route => {
     setMenuOpen(false);
     navigation.navigate(route);
   };
+  const renderList = ({item: list}) => (
+    <Panel
+      row
+      testID="list-row"
+      onPress={() => navigation.navigate('ListEditor', {listId: list.id})}>
+      <Bubble {...LIST_LOOK} />
+      <Labelled title={list.name} detail={describeList(list)} />
+      <Icon name="chevron-forward" tone="link" />
+    </Panel>
+  );
   return (
     <Screen
       title="Lists"
       tab
+      fixed={lists.data?.length > 0}
       actions={
         <IconButton
           icon="add-circle"
@@ -42,17 +60,9 @@ const ListsScreen = ({navigation}) => {
           {!menuOpen && <ListSources onChoose={handleChoose} />}
         </EmptyState>
       )}
-      {lists.data?.map(list => (
-        <Panel
-          key={list.id}
-          row
-          testID="list-row"
-          onPress={() => navigation.navigate('ListEditor', {listId: list.id})}>
-          <Bubble icon="albums" fill="cyan" />
-          <Labelled title={list.name} detail={describeList(list)} />
-          <Icon name="chevron-forward" tone="link" />
-        </Panel>
-      ))}
+      {lists.data?.length > 0 && (
+        <Rows data={lists.data} renderItem={renderList} />
+      )}
       {menuOpen && (
         <Dialog title="Add a list" onCancel={() => setMenuOpen(false)}>
           <ListSources onChoose={handleChoose} />

@@ -7,7 +7,7 @@ import {RADIUS} from '../../theme';
 
 const TRAY = 96;
 
-const SwipeableWord = ({word, onOpen, onDelete}) => {
+const SwipeableWord = ({word, query, onOpen, onDelete}) => {
   const [swiped, setSwiped] = useState(false);
   const [open, setOpen] = useState(false);
   return (
@@ -35,7 +35,7 @@ const SwipeableWord = ({word, onOpen, onDelete}) => {
         </View>
       )}>
       {/* A swipe with a mouse ends in a click on the row. */}
-      <WordRow word={word} onOpen={swiped ? () => {} : onOpen} />
+      <WordRow word={word} query={query} onOpen={swiped ? () => {} : onOpen} />
     </Swipeable>
   );
 };

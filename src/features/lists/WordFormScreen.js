@@ -13,12 +13,12 @@ import Loaded from './Loaded';
 import SuggestButton from './SuggestButton';
 import useDiscardGuard from './useDiscardGuard';
 
-const WordForm = ({listId, word}) => {
+const WordForm = ({listId, word, term = ''}) => {
   const form = useForm({
     resolver: async (...input) =>
       zodResolver(wordSchema(await loadTermKeys(listId, word?.id)))(...input),
     defaultValues: {
-      term: word?.term ?? '',
+      term: word?.storedTerm ?? term,
       translation: word?.translation ?? '',
     },
   });
@@ -33,7 +33,7 @@ const WordForm = ({listId, word}) => {
       await addWords(listId, [values], 'user', Date.now());
       showToast(`Added “${values.term}”`);
       form.setFocus('term');
-      form.reset();
+      form.reset({term: '', translation: ''});
     }
   };
   const [handleSave] = useSingleFlight(() =>
@@ -82,7 +82,7 @@ const WordForm = ({listId, word}) => {
   );
 };
 
-/** Adds words to the list of `listId` one after another, or edits the word of `wordId`. */
+/** Adds words to the list of `listId` one after another, starting with any `term`, or edits the word of `wordId`. */
 const WordFormScreen = ({route: {params}}) =>
   params.wordId ? (
     <Loaded title="Edit word" load={loadWord} id={params.wordId}>
@@ -90,7 +90,7 @@ const WordFormScreen = ({route: {params}}) =>
     </Loaded>
   ) : (
     <Loaded title="Add word" load={loadList} id={params.listId}>
-      {list => <WordForm listId={list.id} />}
+      {list => <WordForm listId={list.id} term={params.term} />}
     </Loaded>
   );
 

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import Bubble from '../../components/ui/Bubble';
 import Button from '../../components/ui/Button';
+import Columns from '../../components/ui/Columns';
 import EmptyState from '../../components/ui/EmptyState';
 import Labelled from '../../components/ui/Labelled';
 import Panel from '../../components/ui/Panel';
@@ -12,6 +13,8 @@ import {countOf} from '../../domain/text';
 import {useLiveQuery} from '../../store/useLiveQuery';
 import ActivityPanel from './ActivityPanel';
 import {preloadCharts} from './lazyCharts';
+import LevelsPanel from './LevelsPanel';
+import MissedPanel from './MissedPanel';
 import StatusPanel from './StatusPanel';
 
 const hasStudied = ({byStatus, reviewsByDate}) =>
@@ -24,7 +27,7 @@ const StatsScreen = ({navigation}) => {
     preloadCharts();
   }, []);
   return (
-    <Screen title="Stats" tab>
+    <Screen title="Stats" tab wide>
       <QueryFallback {...stats} />
       {data && !hasStudied(data) && (
         <EmptyState
@@ -38,18 +41,31 @@ const StatsScreen = ({navigation}) => {
         </EmptyState>
       )}
       {data && hasStudied(data) && (
-        <>
-          <Panel row accessible testID="streak">
-            <Bubble icon="flame" fill="coral" />
-            <Labelled
-              variant="title"
-              title={countOf(streakOf(data.reviewsByDate, data.now), 'day')}
-              detail="Current streak"
-            />
-          </Panel>
-          <ActivityPanel reviewsByDate={data.reviewsByDate} now={data.now} />
-          <StatusPanel byStatus={data.byStatus} />
-        </>
+        <Columns
+          first={
+            <>
+              <Panel row accessible testID="streak">
+                <Bubble icon="flame" fill="coral" />
+                <Labelled
+                  variant="title"
+                  title={countOf(streakOf(data.reviewsByDate, data.now), 'day')}
+                  detail="Current streak"
+                />
+              </Panel>
+              <ActivityPanel
+                reviewsByDate={data.reviewsByDate}
+                now={data.now}
+              />
+              <StatusPanel byStatus={data.byStatus} />
+            </>
+          }
+          second={
+            <>
+              <LevelsPanel byLevel={data.byLevel} />
+              {data.missed.length > 0 && <MissedPanel words={data.missed} />}
+            </>
+          }
+        />
       )}
     </Screen>
   );

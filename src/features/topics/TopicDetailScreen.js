@@ -5,25 +5,19 @@ import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
 import WordList from '../../components/words/WordList';
 import WordRow from '../../components/words/WordRow';
-import {topicById} from '../../content';
 import {loadPlan} from '../../store/plans';
 import {loadWords} from '../../db/words';
-import {topicScope} from '../../domain/scopes';
 import {currentCardOf} from '../../store/sessionModes';
-import {useSettingsStore} from '../../store/settingsStore';
 import {useLiveQuery} from '../../store/useLiveQuery';
 import {SIZE} from '../../theme';
 import LiveCard from './LiveCard';
+import useTopicScope from './useTopicScope';
 
-const TWO_PANES_FROM = 800;
+const TWO_PANES_FROM = 560;
 
 const TopicDetailScreen = ({navigation, route}) => {
   const {topicId} = route.params;
-  const level = useSettingsStore(state => state.levelFilter);
-  const scope = useMemo(
-    () => topicScope(topicById(topicId), level),
-    [topicId, level],
-  );
+  const scope = useTopicScope(topicId);
   const loadTopicPlan = useCallback(now => loadPlan(scope, now), [scope]);
   const plan = useLiveQuery(loadTopicPlan);
   const card = useMemo(
@@ -70,14 +64,25 @@ const TopicDetailScreen = ({navigation, route}) => {
         <View style={styles.pane}>
           <WordList
             words={rows}
-            header={!twoPanes && liveCard}
+            reachesOut
+            header={
+              <>
+                {!twoPanes && liveCard}
+                <Button
+                  kind="quiet"
+                  icon="checkmark-done"
+                  label="Words I already know"
+                  testID="known-words"
+                  onPress={() => navigation.navigate('KnownWords', {topicId})}
+                />
+              </>
+            }
             empty={<QueryFallback {...words} />}
-            renderRow={({word, onOpen, searching}) => (
+            renderRow={row => (
               <WordRow
-                word={word}
-                onOpen={onOpen}
+                {...row}
                 asked={
-                  !searching && word.id === card?.word.id
+                  !row.query && row.word.id === card?.word.id
                     ? card.question.prompt
                     : undefined
                 }

@@ -18,7 +18,7 @@ const TopicsScreen = () => {
     useCallback(now => loadTopicTotals(level, now), [level]),
   );
   return (
-    <Screen title="Topics" tab>
+    <Screen title="Topics" tab wide>
       <LevelFilter />
       {totals.data ? (
         <TileGrid columnCounts={COLUMN_COUNTS}>

@@ -1,14 +1,29 @@
 import {useCallback, useEffect} from 'react';
 import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
+import AddToList from '../../components/words/AddToList';
+import {addWords, loadTermKeys} from '../../db/lists';
 import {loadWord} from '../../db/progress';
-import {isVerb} from '../../domain/words';
+import {termKey} from '../../domain/text';
+import {frontOf, isVerb} from '../../domain/words';
 import {stopSpeaking} from '../../services/speech';
+import {showToast} from '../../store/toastStore';
 import {useLiveQuery} from '../../store/useLiveQuery';
 import OwnWordActions from './OwnWordActions';
 import ProgressPanel from './ProgressPanel';
 import TensePanel from './TensePanel';
 import WordCard from './WordCard';
+
+const copyTo = async (list, word) => {
+  const term = frontOf(word);
+  const taken = await loadTermKeys(list.id);
+  if ([term, word.term].some(text => taken.has(termKey(text)))) {
+    return showToast(`Already in ${list.name}`);
+  }
+  const copy = {term, translation: word.translation};
+  await addWords(list.id, [copy], 'user', Date.now());
+  showToast(`Added to ${list.name}`);
+};
 
 const WordDetailScreen = ({route}) => {
   const {wordId} = route.params;
@@ -24,6 +39,11 @@ const WordDetailScreen = ({route}) => {
       {word ? (
         <>
           <WordCard word={word} />
+          <AddToList
+            label="Add to list"
+            testID="add-to-list"
+            onChoose={list => copyTo(list, word)}
+          />
           {isVerb(word) && <TensePanel verb={word} />}
           <ProgressPanel word={word} />
         </>
