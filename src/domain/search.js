@@ -61,7 +61,12 @@ export const describeMatch = (word, query) => {
   if (!word.pos || !formKeysOf(word).includes(coreOf(key))) {
     return null;
   }
-  const {forms} = formsSpelt(word, key);
+  const spelt = formsSpelt(word, key).forms.filter(form => !form.bare);
+  // A form typed without its pronouns is shown with them: "ce ne andremo".
+  const forms =
+    spelt.length > 0
+      ? spelt
+      : formsOf(word).filter(form => coreOf(keyOf(form.text)) === coreOf(key));
   const labels = new Set(forms.map(form => form.label));
   if (labels.size > 1) {
     labels.delete('form');

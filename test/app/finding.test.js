@@ -22,7 +22,7 @@ describe('search', () => {
     await tap('open-search');
     await type('search', 'andremo');
     expect(textsOf('word-row')[0]).toMatch(
-      /^andare.*andremo: futuro of andare · Verbs · A1/,
+      /^andareto go · Verbs · A1andremo: futuro of andare/,
     );
     await tap('word-row');
     expect(textOf('word-term')).toBe('andare');
@@ -35,7 +35,9 @@ describe('search', () => {
     await tap('add-missing', 'choose-new-list');
     await type('field-translation', 'to munch');
     await tap('save-word', 'back');
-    expect(textsOf('word-row')).toEqual(['sgranocchiareto munchMy wordsNew']);
+    expect(textsOf('word-row')).toEqual([
+      'sgranocchiareto munch · My wordsNew',
+    ]);
   });
 
   test.each([

@@ -50,6 +50,13 @@ test.each([
   expect([found.term, describeMatch(found, query)]).toEqual([term, note]);
 });
 
+test('a form typed without its pronouns is shown with them', () => {
+  const leave = words.find(word => word.term === 'andarsene');
+  expect(describeMatch(leave, 'andremo')).toBe(
+    'ce ne andremo: futuro of andarsene',
+  );
+});
+
 test('every form of every word finds it', () => {
   holds(
     fc.property(fc.constantFrom(...words), fc.nat(), (word, at) => {

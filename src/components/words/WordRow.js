@@ -8,11 +8,11 @@ import StarButton from './StarButton';
 import StatusBadge from './StatusBadge';
 import Tappable from '../ui/Tappable';
 
-/** Which form a search found, and where the word is if it was found outside the list. */
-const noteOf = (word, query) =>
-  [describeMatch(word, query), word.collection, word.collection && word.level]
-    .filter(Boolean)
-    .join(' · ');
+/** The translation, and where the word is if a search found it outside the list. */
+const detailOf = ({translation, collection, level}) =>
+  collection
+    ? [translation, collection, level].filter(Boolean).join(' · ')
+    : translation;
 
 /** A word in a list. `asked` is the live card's prompt, shown alone so as to keep its answer back. */
 const WordRow = ({word, query, asked, onOpen}) => {
@@ -26,8 +26,8 @@ const WordRow = ({word, query, asked, onOpen}) => {
         <Labelled
           lang={asked ? asked.lang : 'it'}
           title={asked?.text ?? frontOf(word)}
-          detail={asked ? 'On the card now' : word.translation}
-          note={query && noteOf(word, query)}
+          detail={asked ? 'On the card now' : detailOf(word)}
+          note={query && describeMatch(word, query)}
         />
         <StatusBadge status={word.status} />
       </Tappable>
