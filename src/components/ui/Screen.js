@@ -16,7 +16,7 @@ const Screen = ({title, tab, actions, wide, fixed, footer, children}) => {
     paddingRight: insets.right,
     paddingBottom: tab ? 0 : insets.bottom,
   };
-  const column = [styles.column, wide && styles.wide];
+  const column = [styles.column, (tab || wide) && styles.wide];
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View role="main" style={[styles.fill, safeArea]}>

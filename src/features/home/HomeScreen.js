@@ -19,7 +19,6 @@ const HomeScreen = ({navigation}) => {
     <Screen
       title="Ciao!"
       tab
-      wide
       actions={
         <>
           {data?.streak > 0 && <Streak days={data.streak} />}

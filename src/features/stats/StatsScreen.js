@@ -27,7 +27,7 @@ const StatsScreen = ({navigation}) => {
     preloadCharts();
   }, []);
   return (
-    <Screen title="Stats" tab wide>
+    <Screen title="Stats" tab>
       <QueryFallback {...stats} />
       {data && !hasStudied(data) && (
         <EmptyState

@@ -18,7 +18,7 @@ const TopicsScreen = () => {
     useCallback(now => loadTopicTotals(level, now), [level]),
   );
   return (
-    <Screen title="Topics" tab wide>
+    <Screen title="Topics" tab>
       <LevelFilter />
       {totals.data ? (
         <TileGrid columnCounts={COLUMN_COUNTS}>
