@@ -9,7 +9,7 @@ const path = require('node:path');
 const serve = async (script = 'cli.js', env = {}) => {
   const server = spawn(
     process.execPath,
-    [path.join(__dirname, '../../server', script)],
+    [path.resolve(__dirname, '../../server', script)],
     {
       env: {...process.env, HOST: '127.0.0.1', PORT: '0', ...env},
       stdio: ['ignore', 'pipe', 'inherit'],
