@@ -3,7 +3,7 @@ import {tablesOf} from './tables.js';
 // Regular verbs for every pattern: -are, -ere, -ire, -isc-, reflexive, -care, -gare and the kinds of -iare.
 const MODELS = [
   'parlare',
-  'credere',
+  'ripetere',
   'dormire',
   'capire',
   'alzarsi',
@@ -11,7 +11,7 @@ const MODELS = [
   'cercare',
   'pagare',
   'studiare',
-  'ripetere',
+  'vendere',
   'divertirsi',
   'pulire',
   'lasciare',
@@ -34,7 +34,7 @@ const repeatsItsVerb = ({term}, terms) => {
 export const deckOf = (tense, verbs) => {
   const models = MODELS.flatMap(
     term => verbs.find(verb => verb.term === term) ?? [],
-  );
+  ).filter(verb => tablesOf(verb, tense).length > 0);
   const terms = new Set(verbs.map(verb => verb.term));
   const others = verbs.filter(
     verb =>

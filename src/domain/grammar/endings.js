@@ -59,5 +59,5 @@ export const regularFutureStem = parts =>
 export const regularParticiple = ({stem, vowel}) =>
   `${stem}${vowel === 'e' ? 'u' : vowel}to`;
 
-export const regularGerund = ({stem, vowel}) =>
-  stem + (vowel === 'a' ? 'Ando' : 'Endo');
+export const regularGerund = ({stem, vowel, exceptions}) =>
+  exceptions.longStem ? '' : stem + (vowel === 'a' ? 'Ando' : 'Endo');

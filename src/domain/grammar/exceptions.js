@@ -22,7 +22,11 @@ const EXCEPTIONS = {
   },
   bere: {longStem: 'bev', future: ['berr']},
   cadere: {family: true, future: ['cadr']},
-  compiere: {imperfectStem: 'compI', future: ['compir'], also: {4: 'compiEte'}},
+  compiere: {
+    imperfectStem: 'compI',
+    future: ['compir', 'compier'],
+    also: {4: 'compiEte'},
+  },
   dare: {
     future: ['dar'],
     subjunctive: ['dI'],
@@ -110,6 +114,10 @@ export const exceptionsOf = infinitive => {
     future: future.map(stem => prefix + stem),
   };
 };
+
+/** Second spellings that are dated, or clipped before another word. They are right when typed, but not taught. */
+export const UNTAUGHT =
+  /^(compie[rt]|debbo|deva|mentisc|morr|segg|veduto|vuol$)/i;
 
 /** The -ere infinitives stressed on their ending. The rest are stressed on the stem: prEndere. */
 export const STRESSED_ERE =

@@ -96,13 +96,11 @@ const command = (parts, person) => {
     const {infinitive} = parts;
     const cell = {spellings: [infinitive], regular: infinitive};
     // "non alzarti" beside "non ti alzare", and "non aver paura" beside "non avere paura".
-    const second =
-      pronouns || parts.tail
-        ? [after(infinitive.replace(/r+e$/, 'r'), pronouns)]
-        : [];
+    const clipped = infinitive.replace(/r+e$/, 'r');
     return phrase(parts, person, cell, [
       ...before(parts, pronouns, infinitive),
-      ...second,
+      ...(pronouns ? [after(clipped, pronouns)] : []),
+      ...(parts.tail ? before(parts, pronouns, clipped) : []),
     ]);
   }
   const cell = ONE_WORD.imperativo(parts, person.index);

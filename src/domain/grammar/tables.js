@@ -1,4 +1,5 @@
 import {isIrregular} from './conjugate.js';
+import {UNTAUGHT} from './exceptions.js';
 import {partsOf} from './parts.js';
 import {phrasesOf} from './phrases.js';
 import {marksOf} from './stress.js';
@@ -14,13 +15,16 @@ const shownOf = ({spellings: [usual], feminineEnding}, {tail}) =>
     ? `${usual.slice(0, usual.length - tail.length)}/${feminineEnding}${tail}`
     : usual;
 
-/** The form again with each second spelling of the verb's own word: vai beside va', debbo beside devo. */
+/** The form again with each second spelling of the verb's own word that is taught: vai beside va'. */
 const variantsOf = (phrase, parts) => {
   const [usual, ...others] = phrase.cell.spellings;
-  return phrase.spellings[0].includes(usual)
-    ? others.map(other =>
-        displayed(shownOf(phrase, parts).replace(usual, other)),
-      )
+  // A participle that agrees keeps the ending it has: "persi/e", "perduti/e".
+  const kept = word => (phrase.feminineEnding ? word.slice(0, -1) : word);
+  const shown = shownOf(phrase, parts);
+  return shown.includes(kept(usual))
+    ? others
+        .filter(other => !UNTAUGHT.test(other))
+        .map(other => displayed(shown.replace(kept(usual), kept(other))))
     : [];
 };
 

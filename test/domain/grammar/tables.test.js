@@ -94,6 +94,60 @@ const WHOLE_VERBS = {
     me ne andrEi, te ne andresti, se ne andrebbe, ce ne andremmo, ve ne andreste, se ne andrEbbero
     me n'ero andato/a, te n'eri andato/a, se n'era andato/a, ce n'eravamo andati/e, ve n'eravate andati/e, se n'Erano andati/e
     me ne vada, te ne vada, se ne vada, ce ne andiamo, ve ne andiate, se ne vAdano`,
+  andare: `vado, vai, va, andiamo, andate, vanno
+    sono andato/a, sei andato/a, è andato/a, siamo andati/e, siete andati/e, sono andati/e
+    andavo, andavi, andava, andavamo, andavate, andAvano
+    andrò, andrAi, andrà, andremo, andrete, andranno
+    va', vada, andiamo, andate, non andare
+    sto andando, stai andando, sta andando, stiamo andando, state andando, stanno andando
+    andrEi, andresti, andrebbe, andremmo, andreste, andrEbbero
+    ero andato/a, eri andato/a, era andato/a, eravamo andati/e, eravate andati/e, Erano andati/e
+    vada, vada, vada, andiamo, andiate, vAdano`,
+  venire: `vengo, vieni, viene, veniamo, venite, vEngono
+    sono venuto/a, sei venuto/a, è venuto/a, siamo venuti/e, siete venuti/e, sono venuti/e
+    venivo, venivi, veniva, venivamo, venivate, venIvano
+    verrò, verrAi, verrà, verremo, verrete, verranno
+    vieni, venga, veniamo, venite, non venire
+    sto venendo, stai venendo, sta venendo, stiamo venendo, state venendo, stanno venendo
+    verrEi, verresti, verrebbe, verremmo, verreste, verrEbbero
+    ero venuto/a, eri venuto/a, era venuto/a, eravamo venuti/e, eravate venuti/e, Erano venuti/e
+    venga, venga, venga, veniamo, veniate, vEngano`,
+  dire: `dico, dici, dice, diciamo, dite, dIcono
+    ho detto, hai detto, ha detto, abbiamo detto, avete detto, hanno detto
+    dicevo, dicevi, diceva, dicevamo, dicevate, dicEvano
+    dirò, dirAi, dirà, diremo, direte, diranno
+    di', dica, diciamo, dite, non dire
+    sto dicendo, stai dicendo, sta dicendo, stiamo dicendo, state dicendo, stanno dicendo
+    dirEi, diresti, direbbe, diremmo, direste, dirEbbero
+    avevo detto, avevi detto, aveva detto, avevamo detto, avevate detto, avEvano detto
+    dica, dica, dica, diciamo, diciate, dIcano`,
+  potere: `posso, puoi, può, possiamo, potete, pOssono
+    ho potuto, hai potuto, ha potuto, abbiamo potuto, avete potuto, hanno potuto
+    potevo, potevi, poteva, potevamo, potevate, potEvano
+    potrò, potrAi, potrà, potremo, potrete, potranno
+
+    potendo
+    potrEi, potresti, potrebbe, potremmo, potreste, potrEbbero
+    avevo potuto, avevi potuto, aveva potuto, avevamo potuto, avevate potuto, avEvano potuto
+    possa, possa, possa, possiamo, possiate, pOssano`,
+  cercare: `cerco, cerchi, cerca, cerchiamo, cercate, cErcano
+    ho cercato, hai cercato, ha cercato, abbiamo cercato, avete cercato, hanno cercato
+    cercavo, cercavi, cercava, cercavamo, cercavate, cercAvano
+    cercherò, cercherAi, cercherà, cercheremo, cercherete, cercheranno
+    cerca, cerchi, cerchiamo, cercate, non cercare
+    sto cercando, stai cercando, sta cercando, stiamo cercando, state cercando, stanno cercando
+    cercherEi, cercheresti, cercherebbe, cercheremmo, cerchereste, cercherEbbero
+    avevo cercato, avevi cercato, aveva cercato, avevamo cercato, avevate cercato, avEvano cercato
+    cerchi, cerchi, cerchi, cerchiamo, cerchiate, cErchino`,
+  mangiare: `mangio, mangi, mangia, mangiamo, mangiate, mAngiano
+    ho mangiato, hai mangiato, ha mangiato, abbiamo mangiato, avete mangiato, hanno mangiato
+    mangiavo, mangiavi, mangiava, mangiavamo, mangiavate, mangiAvano
+    mangerò, mangerAi, mangerà, mangeremo, mangerete, mangeranno
+    mangia, mangi, mangiamo, mangiate, non mangiare
+    sto mangiando, stai mangiando, sta mangiando, stiamo mangiando, state mangiando, stanno mangiando
+    mangerEi, mangeresti, mangerebbe, mangeremmo, mangereste, mangerEbbero
+    avevo mangiato, avevi mangiato, aveva mangiato, avevamo mangiato, avevate mangiato, avEvano mangiato
+    mangi, mangi, mangi, mangiamo, mangiate, mAngino`,
   piacere: `mi piace, mi piAcciono
     mi è piaciuto/a, mi sono piaciuti/e
     mi piaceva, mi piacEvano
@@ -112,25 +166,24 @@ test.each(Object.entries(WHOLE_VERBS))('every tense of %s', (term, lines) => {
 });
 
 test.each(
-  `cercare futuro: cercherò, cercherAi, cercherà, cercheremo, cercherete, cercheranno
-  pagare congiuntivo: paghi, paghi, paghi, paghiamo, paghiate, pAghino
-  mangiare futuro: mangerò, mangerAi, mangerà, mangeremo, mangerete, mangeranno
-  mangiare congiuntivo: mangi, mangi, mangi, mangiamo, mangiate, mAngino
+  `pagare congiuntivo: paghi, paghi, paghi, paghiamo, paghiate, pAghino
   studiare futuro: studierò, studierAi, studierà, studieremo, studierete, studieranno
   sciare futuro: scierò, scierAi, scierà, scieremo, scierete, scieranno
   inviare congiuntivo: invIi, invIi, invIi, inviamo, inviate, inviino
   abitare presente: Abito, Abiti, Abita, abitiamo, abitate, Abitano
   abbandonare presente: abbandono, abbandoni, abbandona, abbandoniamo, abbandonate, abbandOnano
-  andare imperativo: va', vada, andiamo, andate, non andare
+  aiutare presente: aiuto, aiuti, aiuta, aiutiamo, aiutate, aiUtano
+  stare presente: sto, stai, sta, stiamo, state, stanno
+  dare presente: do, dai, dà, diamo, date, danno
+  volere presente: voglio, vuoi, vuole, vogliamo, volete, vOgliono
+  dovere presente: devo, devi, deve, dobbiamo, dovete, dEvono
+  sapere presente: so, sai, sa, sappiamo, sapete, sanno
+  voler dire condizionale: vorrebbe dire, vorrEbbero dire
+  dare fastidio imperativo: non dare fastidio
   stare futuro: starò, starAi, starà, staremo, starete, staranno
   stare congiuntivo: stia, stia, stia, stiamo, stiate, stiano
   dare congiuntivo: dia, dia, dia, diamo, diate, diano
-  dire imperfetto: dicevo, dicevi, diceva, dicevamo, dicevate, dicEvano
-  dire imperativo: di', dica, diciamo, dite, non dire
   bere futuro: berrò, berrAi, berrà, berremo, berrete, berranno
-  venire futuro: verrò, verrAi, verrà, verremo, verrete, verranno
-  venire congiuntivo: venga, venga, venga, veniamo, veniate, vEngano
-  potere congiuntivo: possa, possa, possa, possiamo, possiate, pOssano
   volere condizionale: vorrEi, vorresti, vorrebbe, vorremmo, vorreste, vorrEbbero
   dovere congiuntivo: debba, debba, debba, dobbiamo, dobbiate, dEbbano
   sapere imperativo: sappi, sappia, sappiamo, sappiate
@@ -156,6 +209,7 @@ test.each([
   ['piovere', 'imperativo'],
   ['bisognare', 'passato-prossimo'],
   ['stare per', 'gerundio'],
+  ["andare d'accordo", 'imperativo'],
 ])('%s has no %s', (term, tense) => {
   expect(tablesOf(verb(term), tense)).toEqual([]);
 });
@@ -179,6 +233,10 @@ test.each([
   ['rendersi conto', 'mi sono reso/a conto'],
   ['fare male', 'mi ha fatto male'],
   ['valere la pena', 'è valsa la pena'],
+  ['voler dire', 'ha voluto dire'],
+  ['decollare', 'è decollato/a'],
+  ['appartenere', 'è appartenuto/a'],
+  ['esistere', 'è esistito/a'],
   ['bisognare', undefined],
 ])('the meaning card of %s shows %s', (term, form) => {
   expect(briefPerfectOf(verb(term))?.form).toBe(form);
@@ -218,8 +276,29 @@ test.each([
     'tu-negative',
     ['non avere paura', 'non aver paura'],
   ],
+  [
+    'farsi male',
+    'imperativo',
+    'tu-negative',
+    ['non ti fare male', 'non farti male', 'non ti far male'],
+  ],
+  ['compiere', 'futuro', 'io', ['compirò', 'compierò']],
 ])('%s, %s, %s accepts %j', (term, tense, slot, accepted) => {
   expect(rowOf(term, tense, slot).accepted).toEqual(accepted);
+});
+
+test.each([
+  ['andare', 'imperativo', 'tu', ['vai']],
+  ['sedersi', 'futuro', 'io', ['mi sederò']],
+  ['perdersi', 'passato-prossimo', 'noi', ['ci siamo perduti/e']],
+  ['voler dire', 'presente', 'lui', ['vuole dire']],
+  ['volere', 'presente', 'lui', []],
+  ['dovere', 'presente', 'io', []],
+  ['sedersi', 'congiuntivo', 'io', []],
+  ['morire', 'futuro', 'io', []],
+  ['vedere', 'passato-prossimo', 'io', []],
+])('%s, %s, %s also shows %j', (term, tense, slot, variants) => {
+  expect(rowOf(term, tense, slot).variants.map(marked)).toEqual(variants);
 });
 
 test.each([
@@ -228,6 +307,7 @@ test.each([
   ['fare', 'imperativo', 'tu lui noi voi'],
   ['prendere', 'passato-prossimo', 'io tu lui noi voi loro'],
   ['venire', 'congiuntivo', 'io tu lui loro'],
+  ['distrarre', 'gerundio', 'io tu lui noi voi loro'],
   ['dire', 'futuro', ''],
   ['andare', 'passato-prossimo', ''],
 ])('%s is irregular in the %s for "%s"', (term, tense, slots) => {
