@@ -11,9 +11,9 @@ const wordsCsv = (name, count) => ({
 });
 
 /** Taps the picker's button and returns the chooser that it opens. */
-const openChooser = async page => {
+const openChooser = async (page, button = 'pick-file') => {
   const opening = page.waitForEvent('filechooser');
-  await page.getByTestId('pick-file').click();
+  await page.getByTestId(button).click();
   return opening;
 };
 

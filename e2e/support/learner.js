@@ -39,13 +39,34 @@ const learnerOn = (page, origin) => {
     await (await openChooser(page)).setFiles(file);
   };
 
+  /** Resolves to the download that a tap on `id` starts. */
+  const download = async id => {
+    const starting = page.waitForEvent('download');
+    await tap(id);
+    return starting;
+  };
+
+  const chooseBackup = async file =>
+    (await openChooser(page, 'backup-restore')).setFiles(file);
+
   const openAddWord = async listName => {
     await tap('tab-lists', 'lists-add', 'new-list');
     await see('field-name').fill(listName);
     await tap('save-list', 'add-word');
   };
 
-  return {origin, see, tap, launch, launchWith, rate, chooseFile, openAddWord};
+  return {
+    origin,
+    see,
+    tap,
+    launch,
+    launchWith,
+    rate,
+    chooseFile,
+    download,
+    chooseBackup,
+    openAddWord,
+  };
 };
 
 module.exports = {learnerOn};

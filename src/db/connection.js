@@ -1,7 +1,7 @@
 // The one connection and the one queue. expo-sqlite's own transactions do not isolate,
 // so every job waits for the one before it.
 import {openDatabaseAsync} from 'expo-sqlite';
-import {MIGRATIONS} from './migrations';
+import {MIGRATIONS, migrationScript} from './migrations';
 
 let db;
 let queue = Promise.resolve();
@@ -47,19 +47,19 @@ const withCachedStatements = sqlite => {
       throw error;
     }
   };
+  const value = (sql, ...params) =>
+    execute(sql, async statement => {
+      const result = await statement.executeForRawResultAsync(bindings(params));
+      const [row] = await result.getAllAsync();
+      return row?.[0] ?? null;
+    });
   return {
     script: sql => sqlite.execAsync(sql),
     run: (sql, ...params) =>
       execute(sql, statement => statement.executeAsync(bindings(params))),
+    value,
     /** Runs a query that selects one JSON value, which crosses to JavaScript far faster than rows. */
-    json: (sql, ...params) =>
-      execute(sql, async statement => {
-        const result = await statement.executeForRawResultAsync(
-          bindings(params),
-        );
-        const [row] = await result.getAllAsync();
-        return JSON.parse(row?.[0] ?? null);
-      }),
+    json: async (...query) => JSON.parse(await value(...query)),
   };
 };
 
@@ -105,10 +105,6 @@ export const openDatabase = onUpgrade =>
       if (format > 0) {
         onUpgrade?.();
       }
-      await inTransaction(() =>
-        db.script(
-          `${MIGRATIONS.slice(format).join(';')}; PRAGMA user_version = ${MIGRATIONS.length}`,
-        ),
-      );
+      await inTransaction(() => db.script(migrationScript(format)));
     }
   });

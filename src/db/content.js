@@ -25,18 +25,20 @@ const DELETE_RETIRED_WORDS = `
     AND id NOT IN (SELECT word_id FROM progress)
     AND id NOT IN (SELECT word_id FROM favorite)`;
 
-/** Brings the built-in words up to the bundled content. Reads queue behind it. */
-export const storeContent = now =>
-  write(async db => {
-    const topics = await loadTopics();
-    await db.script(
-      `UPDATE word SET position = ${RETIRED} WHERE topic_id IS NOT NULL`,
-    );
-    for (const {id, name, icon, sortOrder, words} of topics) {
-      await db.run(UPSERT_TOPIC, id, name, icon, sortOrder);
-      await db.run(UPSERT_WORDS, id, iso(now), JSON.stringify(words));
-    }
-    await db.script(DELETE_RETIRED_WORDS);
-    await linkTwins(db);
-    await db.run('UPDATE settings SET content_version = ?', CONTENT_VERSION);
-  });
+/** Brings the built-in words up to the bundled content, within the caller's transaction. */
+export const upsertContent = async (db, now) => {
+  const topics = await loadTopics();
+  await db.script(
+    `UPDATE word SET position = ${RETIRED} WHERE topic_id IS NOT NULL`,
+  );
+  for (const {id, name, icon, sortOrder, words} of topics) {
+    await db.run(UPSERT_TOPIC, id, name, icon, sortOrder);
+    await db.run(UPSERT_WORDS, id, iso(now), JSON.stringify(words));
+  }
+  await db.script(DELETE_RETIRED_WORDS);
+  await linkTwins(db);
+  await db.run('UPDATE settings SET content_version = ?', CONTENT_VERSION);
+};
+
+/** Reads queue behind it. */
+export const storeContent = now => write(db => upsertContent(db, now));

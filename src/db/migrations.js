@@ -237,3 +237,7 @@ export const MIGRATIONS = [
   END;
   `,
 ];
+
+/** SQL that brings a database from one format to another. An empty one has format 0. */
+export const migrationScript = (from, to = MIGRATIONS.length) =>
+  `${MIGRATIONS.slice(from, to).join(';')}; PRAGMA user_version = ${to}`;

@@ -92,13 +92,11 @@ export const markKnown = (wordIds, now) =>
   });
 
 /** Clears every schedule and log. Lists, favourites and settings stay. */
-export const resetAllProgress = () =>
-  write(db =>
-    db.script(`
+export const clearAllProgress = db =>
+  db.script(`
       DELETE FROM session;
       DELETE FROM daily_activity;
       DELETE FROM review_log;
       DELETE FROM progress;
       DELETE FROM practised;
-      DELETE FROM studied`),
-  );
+      DELETE FROM studied`);

@@ -1,24 +1,16 @@
 // Each fixture was saved by the release that brought in its format. Never remake one:
 // every later release must open it.
-import fs from 'node:fs';
-import path from 'node:path';
-import {gunzipSync} from 'node:zlib';
 import {screen} from '@testing-library/react-native';
 import Database from 'better-sqlite3';
-import {launch, progressOf, shows, tap, textOf} from '../support/app';
+import {launch, progressOf, rate, shows, tap, textOf} from '../support/app';
+import {readFixture} from '../support/backups';
 import {disk} from '../support/sqlite';
 
 const at = text => new Date(text).getTime();
 
 /** Puts a fixture on the device, and returns what `read` finds in it. */
 const install = (format, read = () => {}) => {
-  disk.restore(
-    gunzipSync(
-      fs.readFileSync(
-        path.join(__dirname, `../fixtures/format-${format}.db.gz`),
-      ),
-    ),
-  );
+  disk.restore(readFixture(`format-${format}.db.gz`));
   jest.setSystemTime(at('2027-03-11T18:00:00+01:00'));
   const db = new Database(disk.file);
   const found = read(sql => db.prepare(sql).all());
@@ -94,4 +86,26 @@ describe('format 1', () => {
     await tap('leave');
     expect(shows('due-count')).toBe(true);
   });
+});
+
+test('format 2 opens whole', async () => {
+  install(2);
+  jest.setSystemTime(at('2027-03-14T12:05:00+01:00'));
+  await launch();
+  expect(
+    ['learned-count', 'in-progress-count', 'favourite'].map(textOf),
+  ).toEqual(['1', '5', 'il pane']);
+  expect(progressOf('latte', 'recall').interval_days).toBe(3);
+  expect(progressOf('essere', 'futuro').missed_slot).toBe('noi');
+  expect(disk.count('review_log')).toBe(20);
+  await tap('continue-session');
+  await rate('good');
+  expect(textOf('session-progress')).toBe('3/10');
+  await launch();
+  await tap('tab-settings');
+  expect(screen.getByTestId('theme-dark')).toBeChecked();
+  expect(screen.getByTestId('recallOn')).toBeChecked();
+  await tap('tab-lists', 'list-row');
+  expect(screen.getAllByTestId('word-row')).toHaveLength(2);
+  expect(disk.all('PRAGMA foreign_key_check')).toEqual([]);
 });

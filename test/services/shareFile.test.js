@@ -2,8 +2,6 @@ import {File} from 'expo-file-system';
 import {shareAsync} from 'expo-sharing';
 import {shareFile} from '../../src/services/files/shareFile';
 
-jest.mock('expo-sharing');
-
 const share = async (name, bytes) => {
   await shareFile({name, mimeType: 'text/csv', bytes: new Uint8Array(bytes)});
   return new File(shareAsync.mock.lastCall[0]);

@@ -1,6 +1,7 @@
 // Drives the whole app through its interface, on a fixed clock.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Paths} from 'expo-file-system';
 import {impactAsync} from 'expo-haptics';
 import {useNetworkState} from 'expo-network';
 import * as Speech from 'expo-speech';
@@ -22,6 +23,14 @@ const appStateListeners = new Set();
 let app;
 
 beforeAll(() => Ionicons.loadFont());
+
+/** Leaves the device as if the app had never run. */
+export const reinstall = () => {
+  disk.erase();
+  Paths.document.list().forEach(each => each.delete());
+};
+
+afterEach(reinstall);
 
 beforeEach(() => {
   app = null;

@@ -2,9 +2,15 @@
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('expo-sqlite', () => require('./sqlite'));
-jest.mock('expo-crypto', () => ({
-  randomUUID: require('node:crypto').randomUUID,
-}));
+jest.mock('expo-crypto', () => {
+  const {createHash, randomUUID} = require('node:crypto');
+  return {
+    randomUUID,
+    digest: async (algorithm, bytes) =>
+      new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer,
+  };
+});
+jest.mock('expo-sharing');
 jest.mock('expo-haptics');
 jest.mock('expo-document-picker');
 jest.mock('expo-speech');

@@ -4,7 +4,7 @@ import Button from './Button';
 import DoubleTapShield from './DoubleTapShield';
 import Panel from './Panel';
 
-/** The one dialog, since Alert does nothing on the web. It is open while it is mounted. */
+/** The one dialog, since Alert does nothing on the web. It is open while it is mounted, and cannot be left without `onCancel`. */
 const Dialog = ({title, cancelLabel = 'Cancel', onCancel, children}) => {
   const styles = useStyles();
   return (
@@ -21,12 +21,14 @@ const Dialog = ({title, cancelLabel = 'Cancel', onCancel, children}) => {
         contentContainerStyle={styles.centre}>
         <Panel title={title} style={styles.dialog}>
           {children}
-          <Button
-            kind="quiet"
-            label={cancelLabel}
-            testID="dialog-cancel"
-            onPress={onCancel}
-          />
+          {onCancel && (
+            <Button
+              kind="quiet"
+              label={cancelLabel}
+              testID="dialog-cancel"
+              onPress={onCancel}
+            />
+          )}
         </Panel>
       </ScrollView>
       <DoubleTapShield />

@@ -1,34 +1,31 @@
+import useReplacing from '../../components/backup/useReplacing';
 import Button from '../../components/ui/Button';
 import Panel from '../../components/ui/Panel';
-import useConfirm from '../../components/hooks/useConfirm';
-import useSingleFlight from '../../components/hooks/useSingleFlight';
-import {resetAllProgress} from '../../db/progress';
-import {tryToSave, showToast} from '../../store/toastStore';
+import {resetAllProgress} from '../../store/backups';
+import {showToast} from '../../store/toastStore';
+
+const QUESTION = {
+  title: 'Reset all progress?',
+  message:
+    'Every word becomes new again, and your review history and streak are cleared. Your lists, favourites and settings stay. You can bring your progress back from Snapshots in Settings.',
+  action: 'Reset',
+  job: async onProgress => {
+    await resetAllProgress(onProgress);
+    showToast('All progress was reset');
+  },
+};
 
 const ResetAll = () => {
-  const [dialog, confirm] = useConfirm();
-  const [reset, resetting] = useSingleFlight(async () => {
-    if (await tryToSave(resetAllProgress())) {
-      showToast('All progress was reset');
-    }
-  });
-  const handlePress = () =>
-    confirm({
-      title: 'Reset all progress?',
-      message:
-        'Every word becomes new again, and your review history and streak are cleared for good. Your lists, favourites and settings stay.',
-      action: 'Reset',
-      onConfirm: reset,
-    });
+  const {ask, dialog, failure} = useReplacing('Resetting…');
   return (
     <Panel>
       <Button
         kind="quietDanger"
-        label={resetting ? 'Resetting…' : 'Reset all progress'}
+        label="Reset all progress"
         testID="reset-all"
-        disabled={resetting}
-        onPress={handlePress}
+        onPress={() => ask(() => QUESTION)}
       />
+      {failure}
       {dialog}
     </Panel>
   );

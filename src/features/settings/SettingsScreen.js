@@ -2,6 +2,7 @@ import Panel from '../../components/ui/Panel';
 import KindSwitch from '../../components/card/KindSwitch';
 import Screen from '../../components/ui/Screen';
 import {TRANSLATION_LANGUAGES} from '../../config/languages';
+import Backups from './Backups';
 import ResetAll from './ResetAll';
 import SettingChoices from './SettingChoices';
 import SettingStepper from './SettingStepper';
@@ -46,6 +47,7 @@ const SettingsScreen = () => (
         detail="Reports go to Bugsnag, and hold none of your words or lists."
       />
     </Panel>
+    <Backups />
     <ResetAll />
   </Screen>
 );

@@ -1,0 +1,110 @@
+// Backing up, and the two changes that replace everything. `onProgress` is given a share from 0 to 1.
+import {readRows} from '../db/backup/readRows';
+import {replaceRows} from '../db/backup/replaceRows';
+import {selectHoldings, selectIsEmpty} from '../db/backup/tables';
+import {read, write} from '../db/connection';
+import {clearAllProgress} from '../db/progress';
+import {RefusedBackup, backupName} from '../domain/backups';
+import {causeOf} from '../domain/failures';
+import {
+  checkSize,
+  decodeBackup,
+  encodeBackup,
+  packPart,
+  unpackPart,
+} from '../services/backups/backupFile';
+import {
+  pruneSnapshots,
+  readSnapshot,
+  removeSnapshots,
+  saveSnapshot,
+} from '../services/backups/snapshots';
+import {pickFile} from '../services/files/pickFile';
+import {shareFile} from '../services/files/shareFile';
+import {useSettingsStore} from './settingsStore';
+
+// How much of a restore's time goes to keeping what it replaces.
+const KEEPING_SHARE = 0.3;
+
+/** Resolves to {bytes, madeAt, holdings}. See `readRows` for `inTurn`. */
+export const makeBackup = async (inTurn, onProgress) => {
+  const madeAt = Date.now();
+  const backup = {madeAt, ...(await readRows(inTurn, packPart, onProgress))};
+  return {bytes: await encodeBackup(backup), madeAt, holdings: backup.holdings};
+};
+
+export const backUp = async onProgress => {
+  const {bytes, madeAt} = await read(db =>
+    makeBackup(job => job(db), onProgress),
+  );
+  await shareFile({
+    name: backupName(madeAt),
+    mimeType: 'application/octet-stream',
+    bytes,
+  });
+  await useSettingsStore.getState().change('backedUpAt', madeAt);
+};
+
+/** The backup in a file that the learner picks, or null. */
+export const pickBackup = async () => {
+  const file = await pickFile();
+  try {
+    checkSize(file?.size);
+    const backup = file && (await decodeBackup(await file.readBytes()));
+    return backup && {...backup, backedUpAt: backup.madeAt};
+  } finally {
+    file?.release();
+  }
+};
+
+export const openSnapshot = async snapshot =>
+  decodeBackup(await readSnapshot(snapshot));
+
+/** What a restore would replace, or null where that is nothing. */
+export const loadHoldings = () =>
+  read(async db => ((await selectIsEmpty(db)) ? null : selectHoldings(db)));
+
+/** Runs `change(db)` as one transaction, once a snapshot holds what was there before. */
+const writeKeeping = async (occasion, change, onProgress) => {
+  const kept = [];
+  try {
+    await write(async db => {
+      if (!(await selectIsEmpty(db))) {
+        const before = await makeBackup(job => job(db), onProgress);
+        kept.push(await saveSnapshot(occasion, before));
+      }
+      await change(db);
+    });
+  } catch (error) {
+    await removeSnapshots(kept);
+    throw error;
+  }
+  // Only now, since the oldest may be the one that is being restored.
+  await pruneSnapshots();
+};
+
+export const resetAllProgress = onProgress =>
+  writeKeeping('reset', clearAllProgress, onProgress);
+
+// SQLite refuses a bad row in many wordings, so what the device did not cause is the backup's fault.
+const blameBackup = error => {
+  const isOfDevice =
+    ['full', 'refused', 'download'].includes(causeOf(error)) ||
+    /out of memory|disk image/.test(String(error));
+  throw isOfDevice ? error : new RefusedBackup('damaged');
+};
+
+export const restore = async (backup, onProgress) => {
+  await writeKeeping(
+    'restore',
+    db =>
+      replaceRows(db, backup, {
+        unpack: unpackPart,
+        now: Date.now(),
+        onProgress: share =>
+          onProgress(KEEPING_SHARE + share * (1 - KEEPING_SHARE)),
+      }).catch(blameBackup),
+    share => onProgress(share * KEEPING_SHARE),
+  );
+  await useSettingsStore.getState().load();
+};
