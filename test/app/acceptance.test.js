@@ -138,7 +138,7 @@ test('acceptance 8: Excel import with semicolons and accents', async () => {
     XLSX.write(book, {type: 'buffer', bookType: 'xlsx'}),
   );
   await tap('import-confirm');
-  expect(screen.getByText('caffè')).toBeVisible();
+  expect(screen.getByText('il caffè')).toBeVisible();
   expect(
     disk.all(
       "SELECT term, translation FROM word WHERE source = 'import' ORDER BY position",

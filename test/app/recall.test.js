@@ -134,10 +134,10 @@ test('an own word is corrected from the back of its card, which is still there a
   await tap('save-word', 'back');
   expect(
     ['card-term', 'card-translation', 'session-progress'].map(textOf),
-  ).toEqual(['gatto', 'cat', '0/2']);
+  ).toEqual(['il gatto', 'cat', '0/2']);
   await tap('card-details', 'delete-word', 'dialog-confirm');
   expect(['card-term', 'session-progress'].map(textOf)).toEqual([
-    'cane',
+    'il cane',
     '0/1',
   ]);
 });
