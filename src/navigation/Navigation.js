@@ -4,6 +4,7 @@ import {useMemo} from 'react';
 import {useColors} from '../theme';
 import Later from './Later';
 import Tabs from './Tabs';
+import useBrowserHistory from './useBrowserHistory';
 
 const Stack = createNativeStackNavigator();
 
@@ -20,8 +21,10 @@ const STUDY = {
   animationDuration: 150,
 };
 
+/** Each screen also has a line in addresses.js. */
 const Navigation = () => {
   const colors = useColors();
+  const browserHistory = useBrowserHistory();
 
   const theme = useMemo(
     () => ({
@@ -38,7 +41,10 @@ const Navigation = () => {
     [colors],
   );
   return (
-    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{enabled: false}}
+      {...browserHistory}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="TopicDetail" component={Later} />

@@ -14,7 +14,7 @@ import {isVerb} from '../domain/words';
 import {useSettingsStore} from './settingsStore';
 import {loadUnfinished} from './unfinished';
 
-const withWord = async (plan, now) => {
+export const withWord = async (plan, now) => {
   const [card] = plan.session.queue;
   return {...plan, word: card ? await loadWord(card[0], now) : null};
 };

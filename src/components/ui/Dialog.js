@@ -1,4 +1,6 @@
+import {useEffect} from 'react';
 import {Modal, ScrollView, StyleSheet} from 'react-native';
+import {openDialogs} from '../../store/dialogs';
 import {SIZE, themed} from '../../theme';
 import Button from './Button';
 import DoubleTapShield from './DoubleTapShield';
@@ -7,6 +9,10 @@ import Panel from './Panel';
 /** The one dialog, since Alert does nothing on the web. It is open while it is mounted, and cannot be left without `onCancel`. */
 const Dialog = ({title, cancelLabel = 'Cancel', onCancel, children}) => {
   const styles = useStyles();
+  useEffect(() => {
+    openDialogs.add(onCancel);
+    return () => openDialogs.delete(onCancel);
+  }, [onCancel]);
   return (
     <Modal
       transparent

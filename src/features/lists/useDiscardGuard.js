@@ -1,7 +1,8 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import useConfirm from '../../components/hooks/useConfirm';
 import useLeave from '../../components/hooks/useLeave';
+import {askBeforeReload} from '../../services/reloads';
 
 /** Asks before a form with unsaved text is left. Returns [dialog, leaveSaved]. */
 const useDiscardGuard = isDirty => {
@@ -9,6 +10,7 @@ const useDiscardGuard = isDirty => {
   const [dialog, confirm] = useConfirm();
   const leave = useLeave();
   const isSaved = useRef(false);
+  useEffect(() => (isDirty ? askBeforeReload() : undefined), [isDirty]);
   usePreventRemove(isDirty, ({data}) => {
     const proceed = () => navigation.dispatch(data.action);
     if (isSaved.current) {

@@ -10,6 +10,7 @@ import Flashcard from './Flashcard';
 import SessionBar from './SessionBar';
 import SessionNotice from './SessionNotice';
 import Summary from './Summary';
+import useFinishedParam from './useFinishedParam';
 import useStudyKeys from './useStudyKeys';
 
 // A phone on its side has no height for buttons under the card.
@@ -29,6 +30,7 @@ const Session = () => {
       layout.height < COMPACT_UNDER[sideways ? 'sideways' : 'stacked'],
     );
   useStudyKeys();
+  useFinishedParam();
   return (
     <Screen fixed wide={sideways}>
       <SessionBar />

@@ -3,12 +3,25 @@ import {takePrepared} from '../../components/hooks/useStartStudy';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
-import {loadRoutePlan} from '../../store/plans';
+import {keepForReload, takeKept} from '../../services/reloads';
+import {loadRoutePlan, withWord} from '../../store/plans';
 import {SessionContext, createSessionStore} from '../../store/sessionStore';
 import Session from './Session';
 
 const opened = ({plan, flipped}) =>
   plan.word ? {store: createSessionStore(plan, flipped)} : {isEmpty: true};
+
+const openPlan = ({key, params}, now) => {
+  const round = takeKept(key);
+  return round ? withWord(round, now) : loadRoutePlan(params, now);
+};
+
+/** The database holds no practice round, so a reload takes it along. */
+const keepRound = (key, store) =>
+  keepForReload(key, () => {
+    const {session, rest} = store.getState();
+    return session.practice ? {session, rest} : null;
+  });
 
 /** Opens the session that its route names. Later ones, begun from the summary, replace it in the store. */
 const StudyScreen = ({route}) => {
@@ -20,12 +33,13 @@ const StudyScreen = ({route}) => {
 
   useEffect(() => {
     if (isLoading) {
-      loadRoutePlan(route.params, Date.now())
+      openPlan(route, Date.now())
         .then(plan => opened({plan}))
         .then(setState, failure => setState({error: failure}));
     }
-  }, [isLoading, route.params]);
+  }, [isLoading, route]);
   useEffect(() => store?.getState().watch(), [store]);
+  useEffect(() => store && keepRound(route.key, store), [route.key, store]);
 
   if (store) {
     return (

@@ -1,0 +1,7 @@
+// A phone has no page to reload.
+
+export const askBeforeReload = () => {};
+
+export const keepForReload = () => {};
+
+export const takeKept = () => null;
