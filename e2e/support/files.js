@@ -1,14 +1,19 @@
-/** A CSV of made-up words, as Playwright's file chooser takes it. */
-const wordsCsv = (name, count) => ({
+/** A file as Playwright's file chooser takes it. */
+const csvFile = (name, text) => ({
   name: `${name}.csv`,
   mimeType: 'text/csv',
-  buffer: Buffer.from(
+  buffer: Buffer.from(text),
+});
+
+/** A CSV of made-up words. */
+const wordsCsv = (name, count) =>
+  csvFile(
+    name,
     Array.from(
       {length: count},
       (_, row) => `città ${row},"town ${row}, city"\n`,
     ).join(''),
-  ),
-});
+  );
 
 /** Taps the picker's button and returns the chooser that it opens. */
 const openChooser = async (page, button = 'pick-file') => {
@@ -17,4 +22,4 @@ const openChooser = async (page, button = 'pick-file') => {
   return opening;
 };
 
-module.exports = {openChooser, wordsCsv};
+module.exports = {csvFile, openChooser, wordsCsv};

@@ -1,11 +1,18 @@
 // The server loads this file with plain Node, so it imports nothing.
 
+// Soft hyphens, word joiners and marks of direction, which come along with text copied from a page.
+const LAYOUT_MARKS = /[\u00ad\u061c\u200e\u200f\u202a-\u202e\u2060-\u206f]/g;
+// These shape the letters or emoji beside them, and show nothing alone.
+const ONLY_SHAPING = /^[\ufe0f \u200c\u3164\u200d]+$/;
+
 /** Text as it is stored: NFC, trimmed, with any run of blanks or control characters as one space. */
 export const cleanText = text =>
   text
+    .replace(LAYOUT_MARKS, '')
     .normalize('NFC')
     // eslint-disable-next-line no-control-regex
     .replace(/[\s\u0000-\u001f\u007f-\u009f\u200b]+/g, ' ')
+    .replace(ONLY_SHAPING, '')
     .trim();
 
 const foldCase = text => text.toLowerCase().replace(/’/g, "'");

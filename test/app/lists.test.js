@@ -224,12 +224,11 @@ describe('Suggest translation', () => {
 });
 
 describe('import', () => {
-  test('checks duplicates against the chosen list, from the chosen columns', async () => {
+  test('checks duplicates against the chosen list', async () => {
     await createList('Mine', [['PANE', 'bread']]);
     await tap('back', 'back');
     await chooseFile('more.csv', Buffer.from('bread,pane,1\nwine,vino,2'));
     expect(screen.getByText('1 extra column ignored.')).toBeVisible();
-    await tap('termColumn-1');
     await tapText('Mine');
     expect(
       screen.getByText('Row 1 is skipped: Already in this list'),

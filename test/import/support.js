@@ -1,5 +1,5 @@
 import {utils, write} from 'xlsx';
-import {checkRows, layoutOf} from '../../src/domain/import';
+import {checkRows} from '../../src/domain/import';
 import {readTable} from '../../src/services/files/readTable';
 
 export const fileOf = (content, name = 'words.csv') => {
@@ -21,9 +21,8 @@ export const workbookOf = (sheets, bookType = 'xlsx', edit = () => {}) => {
 };
 
 export const preview = async (file, takenKeys = new Set()) => {
-  const table = await readTable(file);
-  const layout = layoutOf(table);
-  return {table, layout, ...checkRows(table, layout, takenKeys)};
+  const reading = await readTable(file);
+  return {...reading, ...checkRows(reading.table, reading.layout, takenKeys)};
 };
 
 export const wordsIn = async file =>
@@ -33,6 +32,11 @@ export const problemsIn = async (file, takenKeys) =>
   (await preview(file, takenKeys)).rows
     .filter(row => row.problem)
     .map(row => [row.line, row.problem]);
+
+export const expectOnly = async (file, words) => {
+  expect(await wordsIn(file)).toEqual(words);
+  expect(await problemsIn(file)).toEqual([]);
+};
 
 export const expectRefusal = (file, message, detail) =>
   expect(readTable(file)).rejects.toMatchObject({

@@ -1,11 +1,36 @@
-import {problemsIn, wordsIn, workbookOf} from './support';
+import {expectOnly, preview, problemsIn, wordsIn, workbookOf} from './support';
 
 const CAFFE = ['caffè', 'coffee'];
 
 describe.each(['xlsx', 'xls'])('an .%s workbook', type => {
   test('keeps accents, skips the header and reads the first sheet only', async () => {
     const sheets = [[['Word', 'Translation'], CAFFE], [['vino', 'wine']]];
-    expect(await wordsIn(workbookOf(sheets, type))).toEqual([CAFFE]);
+    const file = workbookOf(sheets, type);
+    expect(await wordsIn(file)).toEqual([CAFFE]);
+    expect((await preview(file)).table.sheetCount).toBe(2);
+  });
+
+  test('passes over a title in A1, with the words in B and C', () =>
+    expectOnly(
+      workbookOf(
+        [[['Unit 3'], [null, ...CAFFE], [null, 'vino', 'wine']]],
+        type,
+      ),
+      [CAFFE, ['vino', 'wine']],
+    ));
+
+  test('lists a row that holds only errors', async () => {
+    const error = {t: 'e', v: 0x2a};
+    expect(
+      await problemsIn(workbookOf([[CAFFE, [error, error]]], type)),
+    ).toEqual([[2, 'Word is empty']]);
+  });
+
+  test('keeps the row numbers of a lone column under another separator', async () => {
+    const {table} = await preview(workbookOf([[[], ['bello,a;fine']]], type));
+    expect(table.splitBy(';').rows).toEqual([
+      {line: 2, cells: ['bello,a', 'fine']},
+    ]);
   });
 
   test('passes over a hidden sheet', async () => {

@@ -1,53 +1,79 @@
-import {searchKey} from '../text';
+import {languageIn, nameIn} from './columnNames';
+import {MAX_HEADING_ROWS} from './limits';
+import {holdsPair, isFilled, isNumber, mostly} from './table';
 
-// In order of weight: "English word" names a language, not the word column.
-const NAMES = Object.entries({
-  italian: 'it ita italian italiano italiana italiane italien italienisch',
-  language: `en eng english inglese ingles anglais englisch
-    es spanish spagnolo espanol fr french francese francais
-    de german tedesco deutsch pt portuguese portoghese portugues
-    dutch olandese nederlands polish polacco polski romanian rumeno romana
-    swedish svedese svenska turkish turco turkce greek greco ελληνικα
-    russian russo русский ukrainian ucraino українська arabic arabo
-    chinese cinese 中文 japanese giapponese 日本語 korean coreano`,
-  translation: `translation translations meaning definition back answer
-    traduzione traduzioni significato definizione retro risposta
-    traduccion traduction ubersetzung`,
-  word: `word words term vocabulary vocab front question
-    parola parole termine vocabolo fronte domanda palabra mot wort`,
-}).map(([kind, names]) => [kind, new Set(searchKey(names).split(' '))]);
+const ROWS_COMPARED = 10;
 
-// Alone, these name no column: "verb" is as likely a word's part of speech.
-const FILLERS = ['', 'in', 'verb', 'verbo', 'phrase', 'frase'];
+const differ = (names, key) => new Set(names.map(name => name[key])).size > 1;
 
-const kindOf = cell => {
-  const parts = searchKey(cell)
-    .split(/[ _\-/().:*#]/)
-    .filter(part => !FILLERS.includes(part));
-  const isKnown = part => NAMES.some(([, names]) => names.has(part));
-  return parts.every(isKnown)
-    ? NAMES.find(([, names]) => parts.some(part => names.has(part)))?.[0]
-    : undefined;
+/** The names in a row, less those that fill their column, like the languages of a phrasebook. */
+const namesIn = ({cells}, others) => {
+  const isWide = cells.filter(isFilled).length > 2;
+  const isValue = (cell, column) =>
+    mostly(others, row => row.cells[column] === cell) ||
+    (isWide &&
+      languageIn(cell) &&
+      mostly(others, row => languageIn(row.cells[column])));
+  return cells.flatMap((cell, column) =>
+    isFilled(cell)
+      ? [{cell, ...nameIn(isValue(cell, column) ? '' : cell)}]
+      : [],
+  );
 };
 
-// A header names two different kinds, so `parola,word` and `inglese,English` stay words.
-const PAIRS = [
-  ['italian', 'translation'],
-  ['italian', 'language'],
-  ['italian', 'word'],
-  ['word', 'translation'],
-  ['word', 'language'],
-  ['translation', 'language'],
-];
+// Two different things, so `parola,word` and `inglese,English` stay words.
+const namesBothSides = ({names}) =>
+  differ(
+    names.filter(name => name.isKnown && name.subject),
+    'subject',
+  );
 
-/** The two columns that a header names, or null when the cells are no header. */
-export const columnsNamedBy = cells => {
-  const kinds = cells.map(kindOf);
-  const pair = PAIRS.find(both => both.every(kind => kinds.includes(kind)));
-  return pair
-    ? {
-        termColumn: kinds.indexOf(pair[0]),
-        translationColumn: kinds.indexOf(pair[1]),
-      }
-    : null;
+/** Signs that are good enough only in the first row. */
+const looksLikeHeader = ({row: {cells}, names, others}) => {
+  // A short code is also a word, as `it` and `de` are.
+  const languages = names.filter(
+    name => name.language && name.cell.trim().length > 3,
+  );
+  const isAllKnown =
+    names.every(name => name.isKnown) && differ(names.slice(0, 2), 'sense');
+  const namesOneLanguage =
+    languages.length === 1 &&
+    languages[0].isKnown &&
+    (languages[0].language === 'italian' ||
+      (names[0].isKnown && !names[0].language));
+  const headsNumbers =
+    names.length > 2 &&
+    isFilled(cells[0]) &&
+    !isNumber(cells[0]) &&
+    mostly(others, row => isNumber(row.cells[0]));
+  const isCounted = /^,?0,1(,\d+)*$/.test(cells.join());
+  return (
+    isAllKnown ||
+    namesOneLanguage ||
+    differ(languages, 'language') ||
+    headsNumbers ||
+    isCounted
+  );
+};
+
+/** The row that names the columns, if the table has one. */
+export const findHeader = ({rows, metadataColumns = {}}) => {
+  const fieldsOf = row => ({
+    cells: row.cells.map((cell, column) =>
+      metadataColumns[column] ? '' : cell,
+    ),
+  });
+  const pairs = rows
+    .slice(0, MAX_HEADING_ROWS + ROWS_COMPARED)
+    .filter(holdsPair);
+  const candidates = pairs
+    .filter(row => rows.indexOf(row) < MAX_HEADING_ROWS)
+    .map(row => {
+      const others = pairs.filter(other => other !== row);
+      return {row, others, names: namesIn(fieldsOf(row), others)};
+    });
+  return (
+    candidates.find(namesBothSides) ??
+    candidates.slice(0, 1).find(looksLikeHeader)
+  )?.row;
 };

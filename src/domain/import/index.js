@@ -1,4 +1,4 @@
 export {checkRows} from './checkRows';
 export {ImportError, NO_WORDS, UNREADABLE} from './ImportError';
-export {layoutOf} from './layoutOf';
+export {layoutOf, withHeader} from './layoutOf';
 export {LIMITS} from './limits';

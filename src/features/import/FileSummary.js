@@ -19,11 +19,12 @@ const Count = ({count, label, tone}) => (
 const FileSummary = ({
   fileName,
   checked: {valid, invalidCount, ignoredColumns},
+  sheetCount,
   onPickAnother,
 }) => (
   <Panel style={styles.summary}>
     <Row>
-      <AppText bold style={styles.name}>
+      <AppText bold numberOfLines={1} style={styles.name}>
         {fileName}
       </AppText>
       <Button
@@ -47,6 +48,11 @@ const FileSummary = ({
         {countOf(ignoredColumns, 'extra column')} ignored.
       </AppText>
     )}
+    {sheetCount > 1 && (
+      <AppText variant="caption" tone="muted">
+        Only the first sheet is read.
+      </AppText>
+    )}
     {valid.length === 0 && (
       <FeedbackLine
         testID="import-error"
@@ -57,7 +63,7 @@ const FileSummary = ({
 );
 
 const styles = StyleSheet.create({
-  summary: {gap: 4, paddingTop: 6},
+  summary: {gap: 0, paddingTop: 2, paddingBottom: 12},
   name: {flex: 1},
 });
 

@@ -1,45 +1,40 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-
-import {useCallback, useMemo, useState} from 'react';
-import {useForm} from 'react-hook-form';
+import {useCallback, useMemo} from 'react';
+import BusyLine from '../../components/ui/BusyLine';
 import Button from '../../components/ui/Button';
 import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
 import useLeave from '../../components/hooks/useLeave';
 import useSingleFlight from '../../components/hooks/useSingleFlight';
 import {addWords, createList, loadTermKeys} from '../../db/lists';
-import {checkRows, layoutOf} from '../../domain/import';
+import {checkRows} from '../../domain/import';
 import {countOf} from '../../domain/text';
-import {listSchema} from '../../domain/validation';
 import {tryToSave, showToast} from '../../store/toastStore';
 import {useLiveQuery} from '../../store/useLiveQuery';
-import ColumnChoice from './ColumnChoice';
 import FileSummary from './FileSummary';
 import PreviewRows from './PreviewRows';
+import ReadingChoices from './ReadingChoices';
 import TargetChoice from './TargetChoice';
-import BusyLine from '../../components/ui/BusyLine';
 
-const ImportPreview = ({fileName, table, onPickAnother}) => {
+const ImportPreview = ({
+  fileName,
+  reading,
+  target,
+  onReread,
+  onPickAnother,
+}) => {
   const leave = useLeave();
-  const [layout, setLayout] = useState(() => layoutOf(table));
-  const [chosenId, setChosenId] = useState(null);
-  const target = useLiveQuery(
+  const {table, layout} = reading;
+  const chosenId = target.listId;
+  const taken = useLiveQuery(
     useCallback(
       async () => ({id: chosenId, keys: await loadTermKeys(chosenId)}),
       [chosenId],
     ),
   );
   const checked = useMemo(
-    () => target.data && checkRows(table, layout, target.data.keys),
-    [table, layout, target.data],
+    () => taken.data && checkRows(table, layout, taken.data.keys),
+    [table, layout, taken.data],
   );
-  const {control, handleSubmit} = useForm({
-    resolver: zodResolver(listSchema),
-    defaultValues: {
-      name: [...fileName.replace(/\.\w+$/, '')].slice(0, 60).join(''),
-      level: null,
-    },
-  });
 
   const save = async newList => {
     const words = checked.valid;
@@ -56,13 +51,13 @@ const ImportPreview = ({fileName, table, onPickAnother}) => {
     leave('ListEditor', {listId});
   };
   const [handleImport, saving] = useSingleFlight(() =>
-    tryToSave(chosenId ? save() : handleSubmit(save)()),
+    tryToSave(chosenId ? save() : target.form.handleSubmit(save)()),
   );
 
   if (!checked) {
     return (
       <Screen title="Import file">
-        <QueryFallback {...target} />
+        <QueryFallback {...taken} />
       </Screen>
     );
   }
@@ -79,23 +74,27 @@ const ImportPreview = ({fileName, table, onPickAnother}) => {
             label={`Import ${words}`}
             testID="import-confirm"
             disabled={checked.valid.length === 0}
-            waiting={target.data.id !== chosenId}
+            waiting={taken.data.id !== chosenId}
             onPress={handleImport}
           />
         )
       }>
-      <PreviewRows rows={checked.rows}>
-        <FileSummary
-          fileName={fileName}
-          checked={checked}
-          onPickAnother={onPickAnother}
-        />
+      <PreviewRows
+        rows={checked.rows}
+        summary={
+          <FileSummary
+            fileName={fileName}
+            checked={checked}
+            sheetCount={table.sheetCount}
+            onPickAnother={onPickAnother}
+          />
+        }>
+        <ReadingChoices reading={reading} onChange={onReread} />
         <TargetChoice
           listId={chosenId}
-          onChange={setChosenId}
-          control={control}
+          onChange={target.setListId}
+          control={target.form.control}
         />
-        <ColumnChoice layout={layout} onChange={setLayout} />
       </PreviewRows>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import AppText from '../../components/ui/AppText';
+import BusyLine from '../../components/ui/BusyLine';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
@@ -8,29 +9,33 @@ import {pickFile} from '../../services/files/pickFile';
 import {readTable} from '../../services/files/readTable';
 import ImportRefusal from './ImportRefusal';
 import ImportPreview from './ImportPreview';
-import BusyLine from '../../components/ui/BusyLine';
+import useTarget from './useTarget';
 
 const ImportScreen = () => {
-  const [{file, table, error, reading}, setState] = useState({});
+  const [{fileName, reading, error, isBusy}, setState] = useState({});
+  const target = useTarget();
 
   const handlePick = async () => {
     try {
       const picked = await pickFile();
       if (picked) {
-        setState({reading: true});
+        setState({isBusy: true});
         const read = await readTable(picked).finally(picked.release);
-        setState({file: picked, table: read});
+        target.nameAfter(picked.name);
+        setState({fileName: picked.name, reading: read});
       }
     } catch (failure) {
       setState({error: failure});
     }
   };
 
-  if (table) {
+  if (reading) {
     return (
       <ImportPreview
-        fileName={file.name}
-        table={table}
+        fileName={fileName}
+        reading={reading}
+        target={target}
+        onReread={next => setState({fileName, reading: next})}
         onPickAnother={handlePick}
       />
     );
@@ -39,7 +44,7 @@ const ImportScreen = () => {
     <Screen
       title="Import file"
       footer={
-        reading ? (
+        isBusy ? (
           <BusyLine label="Reading the file…" />
         ) : (
           <Button

@@ -2,51 +2,56 @@ import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/ui/AppText';
-import Panel from '../../components/ui/Panel';
-import {RADIUS, SIZE} from '../../theme';
+import {SIZE} from '../../theme';
+import PreviewRow from './PreviewRow';
 
+const ABOVE_CHOICES = 5;
 const PREVIEWED = 20;
 
-const renderRow = ({item: {line, term, translation, problem}}) => (
-  <Panel accessible testID="preview-row" style={styles.row}>
-    <AppText lang="it" bold numberOfLines={2}>
-      {term || '–'}
-    </AppText>
-    <AppText variant="caption" tone="muted" numberOfLines={2}>
-      {translation || '–'}
-    </AppText>
-    {problem && (
-      <AppText variant="caption" tone="danger" bold>
-        Row {line} is skipped: {problem}
-      </AppText>
-    )}
-  </Panel>
-);
+const keyOf = row => String(row.line);
+const renderRow = ({item}) => <PreviewRow row={item} />;
 
-/** The first rows of the file and every invalid row after them, under `children`. */
-const PreviewRows = ({rows, children}) => {
-  const shown = useMemo(
-    () => rows.filter((row, index) => index < PREVIEWED || row.problem),
-    [rows],
-  );
-  const title = [
-    rows.length > PREVIEWED ? `First ${PREVIEWED} rows` : 'All rows',
-    shown.length > PREVIEWED && ' and all invalid rows',
-  ];
+const splitRows = rows => {
+  const words = rows.filter(({kind}) => kind === 'valid' || kind === 'invalid');
+  const endOf = count => words[count]?.line ?? Infinity;
+  const later = rows.filter(row => row.line >= endOf(ABOVE_CHOICES));
+  return {
+    first: rows.filter(row => row.line < endOf(ABOVE_CHOICES)),
+    rest: later.filter(
+      row => row.line < endOf(PREVIEWED) || row.kind !== 'valid',
+    ),
+    isWhole: words.length <= PREVIEWED,
+  };
+};
+
+/** The first rows between `summary` and the choices in `children`, so that a misreading shows at once. */
+const PreviewRows = ({rows, summary, children}) => {
+  const {first, rest, isWhole} = useMemo(() => splitRows(rows), [rows]);
   return (
     <FlashList
-      data={shown}
-      keyExtractor={row => String(row.line)}
+      data={rest}
+      keyExtractor={keyOf}
       renderItem={renderRow}
-      drawDistance={1600}
+      drawDistance={2400}
       keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>
+          {summary}
+          <View>
+            {first.map(row => (
+              <PreviewRow key={keyOf(row)} row={row} />
+            ))}
+          </View>
           {children}
-          <AppText variant="subhead" role="heading" aria-level={2}>
-            {title}
-          </AppText>
+          {rest.length > 0 && (
+            <AppText variant="subhead" role="heading" aria-level={2}>
+              {isWhole
+                ? 'The other rows'
+                : `The rest of the first ${PREVIEWED}, and all skipped rows`}
+            </AppText>
+          )}
         </View>
       }
     />
@@ -55,8 +60,7 @@ const PreviewRows = ({rows, children}) => {
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: SIZE.gutter},
-  header: {gap: 12, paddingTop: 4, paddingBottom: 8},
-  row: {gap: 0, marginBottom: 6, paddingVertical: 8, borderRadius: RADIUS.row},
+  header: {gap: 10, paddingTop: 4, paddingBottom: 8},
 });
 
 export default PreviewRows;

@@ -7,6 +7,7 @@ import BusyLine from '../../components/ui/BusyLine';
 import {deleteList} from '../../db/lists';
 import {countOf} from '../../domain/text';
 import {tryToSave} from '../../store/toastStore';
+import ExportButton from './ExportButton';
 
 const ListActions = ({list}) => {
   const navigation = useNavigation();
@@ -29,6 +30,7 @@ const ListActions = ({list}) => {
   }
   return (
     <>
+      <ExportButton list={list} />
       <IconButton
         icon="pencil"
         label="Rename"

@@ -31,16 +31,16 @@ const firstVisibleSheet = bytes => {
   const {Sheets, SheetNames} = index === 0 ? book : open(index);
   return {
     grid: Sheets[SheetNames[index]]['!data'],
-    sheetCount: SheetNames.length,
+    sheetCount: book.Workbook.Sheets.filter(sheet => !sheet.Hidden).length,
   };
 };
 
-const shownText = cell => (cell.t === 'e' ? '' : utils.format_cell(cell));
+const isError = cell => cell.t === 'e';
 
 const filledCells = row => {
   const cells = [];
   for (const [index, cell] of Object.entries(row)) {
-    const text = shownText(cell);
+    const text = isError(cell) ? '' : utils.format_cell(cell);
     if (isFilled(text)) {
       cells[index] = text;
     }
@@ -54,7 +54,7 @@ const tableOf = bytes => {
   // A sheet's declared range can be huge or wrong, so only real cells are visited.
   for (const [index, row] of Object.entries(grid)) {
     const cells = filledCells(row);
-    if (cells.length > 0) {
+    if (cells.length > 0 || Object.values(row).some(isError)) {
       addRow(rows, {line: Number(index) + 1, cells});
     }
   }

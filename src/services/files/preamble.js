@@ -1,16 +1,8 @@
 import {ImportError, UNREADABLE} from '../../domain/import/ImportError';
+import {SEPARATORS} from './separators';
 
-const SETTING = /^(?:#([a-z_ ]+):|"?(sep)=)(.*)/i;
+const SETTING = /^(?:#([a-z][\w -]*):|"?(sep)=)(.*)/i;
 const MAX_LINES = 100;
-
-const SEPARATORS = new Map([
-  ['tab', '\t'],
-  ['semicolon', ';'],
-  ['comma', ','],
-  ['pipe', '|'],
-  ['colon', ':'],
-  ['space', ' '],
-]);
 
 const METADATA = {
   'guid column': 'Anki ID',
@@ -22,16 +14,19 @@ const METADATA = {
 // A spreadsheet pads these lines with separators when it saves the file again.
 const firstWord = (value = '') => value.toLowerCase().match(/\w+/)?.[0];
 
-const delimiterNamed = value => {
-  const delimiter =
-    SEPARATORS.get(firstWord(value)) ?? (value.trim() || value)[0];
-  if (![...SEPARATORS.values()].includes(delimiter)) {
+const separatorNamed = text => {
+  const separator = SEPARATORS.find(
+    ({value, label}) =>
+      label.toLowerCase() === firstWord(text) ||
+      value === (text.trim() || text)[0],
+  );
+  if (!separator) {
     throw new ImportError(
       UNREADABLE,
       'Its first lines name an unknown separator. Export it again with tabs, commas or semicolons.',
     );
   }
-  return delimiter;
+  return separator.value;
 };
 
 /** Reads the lines above the rows: Excel's `sep=;` and Anki's `#name:value`. */
@@ -51,8 +46,10 @@ export const readPreamble = lines => {
   const separator = settings.get('separator');
   return {
     lineCount,
-    delimiter: separator ? delimiterNamed(separator) : null,
-    isHtml: firstWord(settings.get('html')) === 'true',
+    separator: separator ? separatorNamed(separator) : null,
+    isHtml: settings.has('html')
+      ? firstWord(settings.get('html')) === 'true'
+      : null,
     columnNames: settings.get('columns') ?? '',
     metadataColumns: Object.fromEntries(
       Object.entries(METADATA)

@@ -1,9 +1,10 @@
+import {loadTopics} from '../../content';
 import {
   ImportError,
   NO_WORDS,
   UNREADABLE,
 } from '../../domain/import/ImportError';
-import {layoutOf, wordRowsOf} from '../../domain/import/layoutOf';
+import {layoutOf} from '../../domain/import/layoutOf';
 import {
   MAX_BYTES,
   MAX_ROWS,
@@ -11,6 +12,7 @@ import {
   tooManyRows,
 } from '../../domain/import/limits';
 import {filledColumns} from '../../domain/import/table';
+import {vocabularyOf} from '../../domain/import/vocabulary';
 import {decodeText} from './decodeText';
 
 // The parsers load on demand. Nothing that they import may reach zod, which
@@ -18,6 +20,10 @@ import {decodeText} from './decodeText';
 const loadCsvParser = async () => (await import('./parseCsv')).parseCsv;
 const loadWorkbookParser = async () =>
   (await import('./parseWorkbook')).parseWorkbook;
+
+let bundledVocabulary;
+const loadVocabulary = async () =>
+  (bundledVocabulary ??= vocabularyOf(await loadTopics()));
 
 const readText = async bytes => (await loadCsvParser())(decodeText(bytes));
 
@@ -28,14 +34,16 @@ const readWorkbook = async bytes => {
     return {rows, sheetCount};
   }
   // Excel leaves a CSV in one column when it expects another separator.
-  const table = (await loadCsvParser())(
-    rows.map(row => row.cells[column].replace(/[\r\n]/g, ' ')).join('\n'),
-  );
-  return {
+  const inSheet = table => ({
     ...table,
     sheetCount,
     rows: table.rows.map(row => ({...row, line: rows[row.line - 1].line})),
-  };
+    splitBy: separator => inSheet(table.splitBy(separator)),
+  });
+  const lines = rows.map(row =>
+    (row.cells[column] ?? '#N/A').replace(/[\r\n]/g, ' '),
+  );
+  return inSheet((await loadCsvParser())(lines.join('\n')));
 };
 
 const readerFor = name => {
@@ -65,8 +73,8 @@ const noWords = (table, cause) =>
       : cause,
   );
 
-const checkShape = table => {
-  const rowCount = wordRowsOf(table).length;
+const checkShape = (table, layout) => {
+  const rowCount = table.rows.length - layout.headings.size;
   if (rowCount > MAX_ROWS) {
     throw tooManyRows();
   }
@@ -76,7 +84,10 @@ const checkShape = table => {
       'The file has no rows of words. Put each word in the first column and its translation in the second.',
     );
   }
-  if (layoutOf(table).translationColumn === undefined) {
+  if (
+    layout.columns.filter(({index}) => !table.metadataColumns?.[index]).length <
+    2
+  ) {
     throw noWords(
       table,
       'The file has only one column. Put each translation in a second column, or after a comma, semicolon or tab.',
@@ -84,7 +95,7 @@ const checkShape = table => {
   }
 };
 
-/** Reads a picked file into a table, or throws an ImportError. */
+/** Reads a picked file into `{table, layout, vocabulary}`, or throws an ImportError. */
 export const readTable = async file => {
   const read = readerFor(file.name);
   checkSize(file.size);
@@ -92,9 +103,13 @@ export const readTable = async file => {
     const bytes = await file.readBytes();
     // Some Android file providers report no size.
     checkSize(bytes.length);
-    const table = await read(bytes);
-    checkShape(table);
-    return table;
+    const [table, vocabulary] = await Promise.all([
+      read(bytes),
+      loadVocabulary(),
+    ]);
+    const layout = layoutOf(table, vocabulary);
+    checkShape(table, layout);
+    return {table, layout, vocabulary};
   } catch (error) {
     throw error instanceof ImportError
       ? error
