@@ -49,7 +49,7 @@ test('a phone’s backup restores, and what a reset then clears comes back', asy
   await app.tap('dialog-confirm', 'reset-all', 'dialog-confirm', 'tab-home');
   await expect(app.see('in-progress-count')).toHaveText('0');
   await app.launch();
-  await app.tap('tab-settings', 'restore-snapshot', 'dialog-confirm');
+  await app.tap('tab-settings', 'bring-back', 'dialog-confirm');
   await app.tap('tab-home');
   await expect(app.see('in-progress-count')).toHaveText('5');
 });

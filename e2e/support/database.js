@@ -106,4 +106,31 @@ const changeDatabase = async (page, origin, job) => {
   discard(file);
 };
 
-module.exports = {changeDatabase, copyDatabaseIn, inspectDatabase};
+/** Closes the app and writes `bytes` into a file of its pool. The header has negative offsets. */
+const overwrite = async (page, origin, name, offset, bytes) =>
+  (await openPool(page, origin)).evaluate(
+    async (files, [key, position, data]) => {
+      const stream = await files[key].createWritable({keepExistingData: true});
+      await stream.write({type: 'write', position, data: new Uint8Array(data)});
+      await stream.close();
+    },
+    [name, HEADER_BYTES + offset, [...bytes]],
+  );
+
+const deletePool = async (page, origin) => {
+  await openPool(page, origin);
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    await root.removeEntry('expo-sqlite', {recursive: true});
+  });
+};
+
+module.exports = {
+  HEADER_BYTES,
+  copyDatabaseOut,
+  deletePool,
+  overwrite,
+  changeDatabase,
+  copyDatabaseIn,
+  inspectDatabase,
+};

@@ -1,23 +1,33 @@
 // The one connection and the one queue. expo-sqlite's own transactions do not isolate,
 // so every job waits for the one before it.
-import {openDatabaseAsync} from 'expo-sqlite';
+import {deleteDatabaseAsync, openDatabaseAsync} from 'expo-sqlite';
 import {MIGRATIONS, migrationScript} from './migrations';
+
+export const DATABASE_NAME = 'flashcards.db';
 
 let db;
 let queue = Promise.resolve();
 
-const enqueue = job => {
-  const result = queue.then(job);
-  queue = result.catch(() => {});
-  return result;
+const commitListeners = new Set();
+const failureListeners = new Set();
+
+const subscribeTo = listeners => listener => {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 };
 
-const commitListeners = new Set();
-
 /** Calls `listener(author)` after each commit, until the returned function is called. */
-export const onCommit = listener => {
-  commitListeners.add(listener);
-  return () => commitListeners.delete(listener);
+export const onCommit = subscribeTo(commitListeners);
+
+/** Likewise calls `listener(error)` when any job fails. */
+export const onFailure = subscribeTo(failureListeners);
+
+const enqueue = job => {
+  const result = queue.then(job);
+  queue = result.catch(error =>
+    failureListeners.forEach(listener => listener(error)),
+  );
+  return result;
 };
 
 const commit = (job, author) =>
@@ -54,6 +64,7 @@ const withCachedStatements = sqlite => {
       return row?.[0] ?? null;
     });
   return {
+    close: () => sqlite.closeAsync(),
     script: sql => sqlite.execAsync(sql),
     run: (sql, ...params) =>
       execute(sql, statement => statement.executeAsync(bindings(params))),
@@ -90,7 +101,7 @@ export const writeStatement = (job, author) => commit(() => job(db), author);
 /** `onUpgrade` is called before stored data is brought up to this release's format. */
 export const openDatabase = onUpgrade =>
   commit(async () => {
-    db = withCachedStatements(await openDatabaseAsync('flashcards.db'));
+    db = withCachedStatements(await openDatabaseAsync(DATABASE_NAME));
     // The browser has no shared memory for a write-ahead log, so it needs the exclusive lock.
     await db.script('PRAGMA locking_mode = EXCLUSIVE');
     const format = await db.json('PRAGMA user_version');
@@ -108,3 +119,13 @@ export const openDatabase = onUpgrade =>
       await inTransaction(() => db.script(migrationScript(format)));
     }
   });
+
+/** Puts an empty database in place of one that is damaged. SQLite itself discards the old log. */
+export const renewDatabase = async () => {
+  await enqueue(async () => {
+    // Closing reports the damage once more.
+    await db.close().catch(() => {});
+    await deleteDatabaseAsync(DATABASE_NAME);
+  });
+  await openDatabase();
+};

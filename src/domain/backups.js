@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import {formatDate, localDate} from './days';
+import {DAY, formatDate, localDate} from './days';
 import {countOf} from './text';
 
 const MEGABYTE = 1024 * 1024;
@@ -36,6 +36,7 @@ export const OCCASIONS = {
   daily: 'Daily snapshot',
   restore: 'Before a restore',
   reset: 'Before a reset',
+  rescue: 'When site data was cleared',
 };
 
 const DAILY_KEPT = 3;
@@ -44,7 +45,23 @@ const OTHERS_KEPT = 2;
 const isDaily = snapshot => snapshot.occasion === 'daily';
 
 /** Those of `snapshots`, the latest first, that are no longer kept. */
-export const surplusOf = snapshots => [
-  ...snapshots.filter(isDaily).slice(DAILY_KEPT),
+export const surplusOf = (snapshots, isShortOfRoom) => [
+  ...snapshots.filter(isDaily).slice(isShortOfRoom ? 1 : DAILY_KEPT),
   ...snapshots.filter(each => !isDaily(each)).slice(OTHERS_KEPT),
 ];
+
+/** One a day, and none of data that a daily snapshot holds already. */
+export const isSnapshotDue = (snapshots, saves, now) => {
+  const latest = snapshots.find(isDaily);
+  return (
+    !latest ||
+    (latest.saves !== saves && localDate(latest.madeAt) !== localDate(now))
+  );
+};
+
+const WORDS_WORTH_A_BACKUP = 20;
+const RECENT_DAYS = 30;
+
+export const isBackupDue = ({learning, mastered}, backedUpAt, now) =>
+  learning + mastered >= WORDS_WORTH_A_BACKUP &&
+  now - (backedUpAt ?? 0) > RECENT_DAYS * DAY;

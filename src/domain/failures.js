@@ -27,8 +27,13 @@ const CAUSES = {
       'The browser does not let this site keep data. Allow site data for it, outside private browsing and over HTTPS.',
   },
   damaged: {
-    sign: /file is not a database|disk image is malformed|malformed database/,
+    sign: /file is not a database|disk image is malformed|malformed (database|JSON)/,
     reason: 'The file that holds your words is damaged.',
+  },
+  lost: {
+    sign: /Saved changes are missing/,
+    reason:
+      'Storage was damaged or cleared, and has lost some of what you saved.',
   },
   download: {
     sign: /Loading module \S+ failed|Requiring unknown module|Aborted\((NetworkError|CompileError|.*\.wasm)/,
@@ -47,3 +52,7 @@ export const reasonFor = cause => CAUSES[cause].reason;
 
 export const saveFailure = error =>
   `Could not save. ${reasonFor(causeOf(error))}`;
+
+/** Whether a problem is one that a snapshot or a backup mends. */
+export const isRecoverable = problem =>
+  ['damaged', 'lost', 'cleared'].includes(problem);

@@ -11,5 +11,13 @@ export const warmUpStudy = async () => {
   }
 };
 
+/** Runs `watchOverData` from when its code has arrived until the returned function is called. */
+export const watchOverDataLater = () => {
+  const starting = later.whenLoaded.then(screens => screens.watchOverData());
+  return () => starting.then(stop => stop());
+};
+
+export const Recovery = later.component(screens => screens.Recovery);
+
 /** The screen that laterScreens.js exports under its route's name. */
 export default later.component((screens, {route}) => screens[route.name]);

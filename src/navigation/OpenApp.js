@@ -9,7 +9,7 @@ import {useSettingsStore} from '../store/settingsStore';
 import {watchVoice} from '../store/voiceStore';
 import {useColors} from '../theme';
 import CrashScreen from './CrashScreen';
-import {warmUpStudy} from './Later';
+import {warmUpStudy, watchOverDataLater} from './Later';
 import Navigation from './Navigation';
 
 /** The app once its database is open: the screens, and the services that follow the settings. */
@@ -27,6 +27,7 @@ const OpenApp = () => {
     warmUpStudy();
     return watchVoice();
   }, []);
+  useEffect(watchOverDataLater, []);
 
   return (
     <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash}>

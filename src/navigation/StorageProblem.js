@@ -1,6 +1,7 @@
 import {reloadAppAsync} from 'expo';
 import FailurePage from '../components/ui/FailurePage';
-import {reasonFor} from '../domain/failures';
+import {isRecoverable, reasonFor} from '../domain/failures';
+import {Recovery} from './Later';
 
 const TITLES = {
   newer: 'Update the app',
@@ -10,13 +11,16 @@ const TITLES = {
   download: 'Could not load the app',
 };
 
-const StorageProblem = ({problem}) => (
-  <FailurePage
-    title={TITLES[problem] ?? 'Could not open your words'}
-    message={`${reasonFor(problem)} Nothing has been changed.`}
-    action="Try again"
-    onAction={() => reloadAppAsync()}
-  />
-);
+const StorageProblem = ({problem}) =>
+  isRecoverable(problem) ? (
+    <Recovery problem={problem} />
+  ) : (
+    <FailurePage
+      title={TITLES[problem] ?? 'Could not open your words'}
+      message={`${reasonFor(problem)} Nothing has been changed.`}
+      action="Try again"
+      onAction={() => reloadAppAsync()}
+    />
+  );
 
 export default StorageProblem;

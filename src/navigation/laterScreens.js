@@ -29,3 +29,7 @@ export {
   TopicsScreen as Topics,
 } from '../features/topics';
 export {WordDetailScreen as WordDetail} from '../features/word-detail';
+
+// These have no route. They are here because Metro moves what two such files share into the launch bundle.
+export {RecoveryScreen as Recovery} from '../features/recovery';
+export {watchOverData} from '../store/safekeeping';

@@ -5,3 +5,9 @@ export const keepStorage = () => {};
 export const workerFailure = () => new Promise(() => {});
 
 export const isHeldByAnotherTab = async () => false;
+
+export const mendStorage = async () => {};
+
+export const isStorageCleared = async () => false;
+
+export const isStorageKept = async () => true;

@@ -1,6 +1,8 @@
 const LOCK = 'flashcards.db';
 const RETRY_MS = 250;
 
+const POOL_FILES = 6;
+
 const never = () => new Promise(() => {});
 
 /** Tells other tabs that this one has the database, and asks the browser never to clear it. */
@@ -42,3 +44,40 @@ export const isHeldByAnotherTab = async cause => {
   });
   return isOpenElsewhere || never();
 };
+
+/** The folder in which expo-sqlite keeps its pool of files. */
+export const openPool = async () =>
+  (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+
+const fillPool = async () => {
+  const pool = await openPool();
+  let missing = POOL_FILES;
+  for (const names = pool.keys(); !(await names.next()).done;) {
+    missing -= 1;
+  }
+  for (let added = 0; added < missing; added++) {
+    await pool.getFileHandle(crypto.randomUUID(), {create: true});
+  }
+  return missing > 0;
+};
+
+/**
+ * expo-sqlite fills its pool only when that is empty, so a first visit short of room leaves too few
+ * files for good. This adds the rest, and then reloads.
+ */
+export const mendStorage = async () => {
+  if (await fillPool().catch(() => false)) {
+    location.reload();
+    await never();
+  }
+};
+
+/** The worker goes on writing to its open files after the browser has deleted them. */
+export const isStorageCleared = () =>
+  openPool().then(
+    () => false,
+    error => error.name === 'NotFoundError',
+  );
+
+/** Whether the browser has promised not to clear this site's data by itself. */
+export const isStorageKept = () => navigator.storage.persisted();

@@ -4,6 +4,7 @@ import {replaceRows} from '../db/backup/replaceRows';
 import {selectHoldings, selectIsEmpty} from '../db/backup/tables';
 import {read, write} from '../db/connection';
 import {clearAllProgress} from '../db/progress';
+import {selectSaves} from '../db/saves';
 import {RefusedBackup, backupName} from '../domain/backups';
 import {causeOf} from '../domain/failures';
 import {
@@ -26,11 +27,17 @@ import {useSettingsStore} from './settingsStore';
 // How much of a restore's time goes to keeping what it replaces.
 const KEEPING_SHARE = 0.3;
 
-/** Resolves to {bytes, madeAt, holdings}. See `readRows` for `inTurn`. */
+/** Resolves to {bytes, madeAt, saves, holdings}. See `readRows` for `inTurn`. */
 export const makeBackup = async (inTurn, onProgress) => {
   const madeAt = Date.now();
   const backup = {madeAt, ...(await readRows(inTurn, packPart, onProgress))};
-  return {bytes: await encodeBackup(backup), madeAt, holdings: backup.holdings};
+  const saves = await inTurn(selectSaves);
+  return {
+    bytes: await encodeBackup(backup),
+    madeAt,
+    saves,
+    holdings: backup.holdings,
+  };
 };
 
 export const backUp = async onProgress => {

@@ -1,31 +1,42 @@
 import {create} from 'zustand';
 import {CONTENT_VERSION} from '../content';
-import {openDatabase} from '../db/connection';
+import {onFailure, openDatabase} from '../db/connection';
 import {storeContent} from '../db/content';
-import {causeOf} from '../domain/failures';
+import {causeOf, isRecoverable} from '../domain/failures';
 import {keepAppOffline} from '../services/offline';
 import {
   isHeldByAnotherTab,
   keepStorage,
+  mendStorage,
   workerFailure,
 } from '../services/storageAccess';
 import {runQuery} from './queries';
+import {checkSaves, loadWitnessed} from './saves';
 import {useSettingsStore} from './settingsStore';
 import {loadHome} from './unfinished';
 
 const asProblem = async error => {
   const cause = causeOf(error);
-  return {problem: (await isHeldByAnotherTab(cause)) ? 'otherTab' : cause};
+  if (await isHeldByAnotherTab(cause)) {
+    return {problem: 'otherTab'};
+  }
+  await (isRecoverable(cause) ? keepStorage() : mendStorage());
+  return {problem: cause};
 };
 
-const open = async onUpgrade => {
-  await Promise.race([workerFailure(), openDatabase(onUpgrade)]);
+const loadFirstScreen = async () => {
   await useSettingsStore.getState().load();
   // Home's first frame has its counts.
   const {error} = await runQuery(loadHome);
   if (error) {
     throw error;
   }
+};
+
+const open = async onUpgrade => {
+  const witnessed = loadWitnessed();
+  await Promise.race([workerFailure(), openDatabase(onUpgrade)]);
+  await Promise.all([loadFirstScreen(), checkSaves(witnessed)]);
   keepStorage();
 };
 
@@ -40,12 +51,20 @@ export const useLaunchStore = create(set => ({
   /** Whether stored data is being brought up to this release's format. */
   upgrading: false,
   problem: null,
+  /** Whether the problem came up in use, so that the rest of the data may still serve. */
+  wasInUse: false,
 
   launch: async () =>
     set({
       ...(await open(() => set({upgrading: true})).catch(asProblem)),
       ready: true,
     }),
+
+  /** Leaves the page about a problem for Home. */
+  carryOn: async () => {
+    await loadFirstScreen();
+    set({problem: null});
+  },
 
   /**
    * The built-in words can wait until Home shows. Later reads queue behind them, and the
@@ -56,3 +75,10 @@ export const useLaunchStore = create(set => ({
       set({problem: causeOf(error)}),
     ),
 }));
+
+onFailure(error => {
+  const {ready, problem} = useLaunchStore.getState();
+  if (ready && problem !== 'cleared' && causeOf(error) === 'damaged') {
+    useLaunchStore.setState({problem: 'damaged', wasInUse: true});
+  }
+});

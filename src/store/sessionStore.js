@@ -17,6 +17,11 @@ const viewOf = plan => ({session: plan.session, card: currentCardOf(plan)});
 
 const isSameCard = (a, b) => a?.word.id === b?.word.id && a?.kind === b?.kind;
 
+const running = new Set();
+
+/** Whether any Study screen has a card to rate. */
+export const isStudying = () => [...running].some(get => get().card);
+
 /** The state of one Study screen, starting from a plan. */
 export const createSessionStore = (firstPlan, firstFlipped = false) =>
   createStore((set, get) => {
@@ -123,6 +128,7 @@ export const createSessionStore = (firstPlan, firstFlipped = false) =>
       /** Runs the session until the returned function is called. */
       watch: () => {
         settleSoon();
+        running.add(get);
         const stopListening = onCommit(
           author => author !== get().session.id && refresh(),
         );
@@ -132,6 +138,7 @@ export const createSessionStore = (firstPlan, firstFlipped = false) =>
         );
         return () => {
           clearTimeout(settleTimer);
+          running.delete(get);
           stopListening();
           stopFollowing();
         };

@@ -65,14 +65,14 @@ test('what a reset cleared and what a restore replaced can be brought back', asy
   const studied = everything();
   await tap('tab-settings', 'reset-all', 'dialog-confirm');
   expect(disk.count('review_log')).toBe(0);
-  await tap('restore-snapshot', 'dialog-confirm');
+  await tap('bring-back', 'dialog-confirm');
   expect(everything()).toBe(studied);
 
   await chooseBackup(readFixture('format-1.flashcards'));
   await tap('dialog-confirm');
   expect(disk.count('review_log')).toBe(8);
   expect(snapshotsNamed('Before a restore')).toHaveLength(1);
-  await tap('restore-snapshot', 'dialog-confirm');
+  await tap('bring-back', 'dialog-confirm');
   expect(everything()).toBe(studied);
   expect(snapshotsNamed(/Before a/)).toHaveLength(2);
 });

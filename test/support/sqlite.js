@@ -95,8 +95,16 @@ const openDatabaseAsync = async () => {
   disk.db = db;
   return {
     execAsync: sql => guarded(sql, () => db.exec(sql)),
+    closeAsync: async () => db.close(),
     prepareAsync: sql => guarded('', () => prepare(db, sql)),
   };
 };
 
-module.exports = {disk, openDatabaseAsync};
+const deleteDatabaseAsync = async () => {
+  if (disk.db.open) {
+    throw new Error('The database is open');
+  }
+  fs.rmSync(disk.file);
+};
+
+module.exports = {disk, deleteDatabaseAsync, openDatabaseAsync};

@@ -20,7 +20,7 @@ const SnapshotList = ({snapshots, onRestore}) =>
           kind="quiet"
           label="Restore"
           aria-label={`Restore: ${title}, ${moment}`}
-          testID="restore-snapshot"
+          testID="bring-back"
           style={styles.button}
           onPress={() => onRestore(snapshot)}
         />

@@ -3,8 +3,8 @@ import {themed} from '../../theme';
 import Button from './Button';
 import EmptyState from './EmptyState';
 
-/** A whole screen for when the app cannot show its own. */
-const FailurePage = ({title, message, action, onAction}) => {
+/** A whole screen for when the app cannot show its own. It has one `action`, or children. */
+const FailurePage = ({title, message, action, onAction, children}) => {
   const styles = useStyles();
   return (
     <ScrollView
@@ -13,7 +13,7 @@ const FailurePage = ({title, message, action, onAction}) => {
       style={styles.page}
       contentContainerStyle={styles.content}>
       <EmptyState icon="alert" fill="coral" title={title} message={message}>
-        <Button label={action} onPress={onAction} />
+        {children ?? <Button label={action} onPress={onAction} />}
       </EmptyState>
     </ScrollView>
   );

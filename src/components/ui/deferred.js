@@ -7,8 +7,11 @@ import QueryFallback from './QueryFallback';
  */
 export const deferred = importModule => {
   let loaded;
+  let announce;
+  const whenLoaded = new Promise(resolve => (announce = resolve));
   const load = async () => {
     loaded = await importModule();
+    announce(loaded);
     return loaded;
   };
 
@@ -32,5 +35,5 @@ export const deferred = importModule => {
     return Deferred;
   };
 
-  return {component, preload: () => load().catch(() => null)};
+  return {component, whenLoaded, preload: () => load().catch(() => null)};
 };

@@ -5,6 +5,7 @@ import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
 import {loadHome} from '../../store/unfinished';
 import {useLiveQuery} from '../../store/useLiveQuery';
+import BackupOffer from './BackupOffer';
 import ContinuePanel from './ContinuePanel';
 import DuePanel from './DuePanel';
 import FavouritesStrip from './FavouritesStrip';
@@ -50,6 +51,7 @@ const HomeScreen = ({navigation}) => {
             words={data.favourites}
             count={data.favouriteCount}
           />
+          <BackupOffer counts={data.counts} now={data.now} />
         </View>
       ) : (
         <QueryFallback {...home} />

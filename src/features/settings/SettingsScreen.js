@@ -2,11 +2,12 @@ import Panel from '../../components/ui/Panel';
 import KindSwitch from '../../components/card/KindSwitch';
 import Screen from '../../components/ui/Screen';
 import {TRANSLATION_LANGUAGES} from '../../config/languages';
-import Backups from './Backups';
+import Backup from './Backup';
 import ResetAll from './ResetAll';
 import SettingChoices from './SettingChoices';
 import SettingStepper from './SettingStepper';
 import SettingSwitch from './SettingSwitch';
+import Snapshots from './Snapshots';
 import VoiceSettings from './VoiceSettings';
 
 const THEMES = {system: 'System', light: 'Light', dark: 'Dark'};
@@ -31,6 +32,7 @@ const SettingsScreen = () => (
         detail="Also asks for the Italian of words you know, typed if you like."
       />
     </Panel>
+    <Backup />
     <VoiceSettings />
     <Panel>
       <SettingChoices
@@ -47,7 +49,7 @@ const SettingsScreen = () => (
         detail="Reports go to Bugsnag, and hold none of your words or lists."
       />
     </Panel>
-    <Backups />
+    <Snapshots />
     <ResetAll />
   </Screen>
 );

@@ -9,8 +9,8 @@ import {
 
 const snapshotOf = name => {
   const [occasion, ...numbers] = name.split('_');
-  const [serial, madeAt, reviews] = numbers.map(Number);
-  return {name, occasion, serial, madeAt, reviews};
+  const [serial, madeAt, saves, reviews] = numbers.map(Number);
+  return {name, occasion, serial, madeAt, saves, reviews};
 };
 
 // The latest first, whatever the clock said.
@@ -27,10 +27,13 @@ export const loadSnapshots = async () => {
   return all.filter(snapshot => !surplus.includes(snapshot));
 };
 
-export const saveSnapshot = async (occasion, {bytes, madeAt, holdings}) => {
+export const saveSnapshot = async (
+  occasion,
+  {bytes, madeAt, saves, holdings},
+) => {
   const [latest] = await loadSnapshots();
   const serial = (latest?.serial ?? 0) + 1;
-  const name = [occasion, serial, madeAt, holdings.reviews].join('_');
+  const name = [occasion, serial, madeAt, saves, holdings.reviews].join('_');
   await writeToVault(name, bytes);
   return snapshotOf(name);
 };
@@ -40,5 +43,5 @@ export const readSnapshot = ({name}) => readFromVault(name);
 export const removeSnapshots = snapshots =>
   Promise.all(snapshots.map(({name}) => removeFromVault(name)));
 
-export const pruneSnapshots = async () =>
-  removeSnapshots(surplusOf(await loadAll()));
+export const pruneSnapshots = async isShortOfRoom =>
+  removeSnapshots(surplusOf(await loadAll(), isShortOfRoom));

@@ -30,5 +30,3 @@ export const writeToVault = async (name, bytes) => {
 };
 
 export const removeFromVault = async name => fileOf(name).delete();
-
-export const freeBytes = async () => Paths.availableDiskSpace;

@@ -33,8 +33,3 @@ export const writeToVault = (name, bytes) =>
 
 export const removeFromVault = name =>
   transact('readwrite', store => store.delete(name));
-
-export const freeBytes = async () => {
-  const {quota, usage} = await navigator.storage.estimate();
-  return quota - usage;
-};

@@ -1,0 +1,61 @@
+// The ways out of a database that is `damaged`, has `lost` saves, or was `cleared` while open.
+import {reloadAppAsync} from 'expo';
+import {DATABASE_NAME, read, renewDatabase} from '../db/connection';
+import {selectSaves} from '../db/saves';
+import {MINUTE} from '../domain/days';
+import {readDatabaseFiles} from '../services/backups/databaseFiles';
+import {loadSnapshots, saveSnapshot} from '../services/backups/snapshots';
+import {tar} from '../services/backups/tar';
+import {shareFile} from '../services/files/shareFile';
+import {loadHoldings, makeBackup, restore} from './backups';
+import {useLaunchStore} from './launchStore';
+import {loadWitnessed, recordSave, witness} from './saves';
+import {showToast} from './toastStore';
+
+/**
+ * The `snapshots`, and what is left: its `holdings`, null if nothing, and whether it `isBehind`
+ * the latest snapshot. `isRescuing` is true just after the reload in `rescue`.
+ */
+export const loadRemains = async problem => {
+  const snapshots = await loadSnapshots();
+  const holdings = problem === 'lost' ? await loadHoldings() : null;
+  const isBehind = !holdings || (await read(selectSaves)) < snapshots[0]?.saves;
+  const [latest] = snapshots;
+  const isRescuing =
+    problem === 'lost' &&
+    !holdings &&
+    latest?.occasion === 'rescue' &&
+    Date.now() - latest.madeAt < MINUTE;
+  return {snapshots, holdings, isBehind, isRescuing};
+};
+
+/** Goes on to Home, with `backup` restored if one is given. A damaged database is deleted first. */
+export const recover = async (problem, backup, onProgress) => {
+  if (problem === 'damaged') {
+    await renewDatabase();
+  }
+  if (backup) {
+    await restore(backup, onProgress);
+    showToast('Your words are restored');
+  }
+  await recordSave(await loadWitnessed());
+  useLaunchStore.setState({wasInUse: false});
+  await useLaunchStore.getState().carryOn();
+};
+
+/** Keeps what this tab still holds as a snapshot. Only a reload gets new files to restore it into. */
+export const rescue = async onProgress => {
+  const backup = await makeBackup(read, onProgress);
+  await witness(backup.saves + 1);
+  await saveSnapshot('rescue', backup);
+  await reloadAppAsync();
+};
+
+export const shareDamagedFiles = async () =>
+  shareFile({
+    name: 'damaged-flashcards.tar',
+    mimeType: 'application/x-tar',
+    bytes: tar(
+      await readDatabaseFiles([DATABASE_NAME, `${DATABASE_NAME}-wal`]),
+    ),
+  });
