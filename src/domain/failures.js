@@ -27,7 +27,7 @@ const CAUSES = {
       'The browser does not let this site keep data. Allow site data for it, outside private browsing and over HTTPS.',
   },
   damaged: {
-    sign: /file is not a database|disk image is malformed|malformed (database|JSON)/,
+    sign: /file is not a database|disk image is malformed|malformed (database|JSON)|cannot hold BLOB/,
     reason: 'The file that holds your words is damaged.',
   },
   lost: {

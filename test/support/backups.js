@@ -27,13 +27,6 @@ export const chooseBackup = async bytes => {
   await tap('tab-settings', 'backup-restore');
 };
 
-// A step's id only gives its order, and a day whose reviews were all undone counts as no day.
-const SELECTS = {
-  session_step:
-    'SELECT session_id, local_date, cards_left, step FROM session_step',
-  daily_activity: 'SELECT * FROM daily_activity WHERE reviews > 0',
-};
-
 /** The schema and every row of the database, in stored order. */
 export const everything = () => {
   const schema = disk.all(
@@ -41,9 +34,6 @@ export const everything = () => {
   );
   const rows = schema
     .filter(({type}) => type === 'table')
-    .map(({name}) => [
-      name,
-      disk.all(SELECTS[name] ?? `SELECT * FROM ${name}`),
-    ]);
+    .map(({name}) => [name, disk.all(`SELECT * FROM ${name}`)]);
   return JSON.stringify({schema, rows}, null, 1);
 };

@@ -11,7 +11,8 @@ const selectSlice = async (db, table, after = []) => {
     WHERE ${after.length > 0 ? `(${order}) > (${order.map(() => '?')})` : 'true'} ORDER BY ${order}`;
   const [rows, last] = await Promise.all([
     db.value(
-      `SELECT iif(max(${isFaulty(table)}), NULL, json_group_array(json_array(${columns.map(column => column.name)})))
+      `SELECT iif(count(*) FILTER (WHERE ${isFaulty(table)}), NULL,
+         json_group_array(json_array(${columns.map(column => column.name)})))
        FROM (SELECT * ${rest} LIMIT ${SLICE_ROWS})`,
       ...after,
     ),

@@ -9,6 +9,10 @@ const SELECT_DROPS = `
   SELECT group_concat(format('DROP %s "%w"', type, name), ';' ORDER BY rowid DESC)
   FROM sqlite_schema WHERE type IN ('table', 'view') AND name NOT LIKE 'sqlite%'`;
 
+const SELECT_TRIGGERS = `
+  SELECT json_array(group_concat('DROP TRIGGER ' || name, ';'), group_concat(sql, ';'))
+  FROM sqlite_schema WHERE type = 'trigger'`;
+
 /** The statement that inserts a slice of `given`. Its names reach SQL only if `table` has them. */
 const insertInto = (table, given) => {
   const names = table.columns.map(column => column.name);
@@ -16,7 +20,14 @@ const insertInto = (table, given) => {
     throw faultIn(table.name);
   }
   return `INSERT INTO ${table.name} (${given.columns})
-    SELECT ${given.columns.map((_, index) => `value ->> '$[${index}]'`)} FROM json_each(?)`;
+    WITH given (cells) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
+    SELECT ${given.columns.map((_, index) => `cells ->> '$[${index}]'`)} FROM given`;
+};
+
+/** As Promise.all, but nothing is left running when it rejects. */
+const allDone = async promises => {
+  await Promise.allSettled(promises);
+  return Promise.all(promises);
 };
 
 const insertRows = async (db, tables, unpack, onProgress) => {
@@ -43,15 +54,10 @@ const insertRows = async (db, tables, unpack, onProgress) => {
   }
 };
 
-/** As Promise.all, but nothing is left running when it rejects. */
-const allDone = async promises => {
-  await Promise.allSettled(promises);
-  return Promise.all(promises);
-};
-
 const checkRows = async db => {
   for (const table of await selectTables(db)) {
-    const faulty = `SELECT 1 FROM ${table.name} WHERE ${isFaulty(table)}`;
+    // SQLite has checked the links.
+    const faulty = `SELECT 1 FROM ${table.name} WHERE ${isFaulty({...table, links: []})}`;
     if (await db.json(`SELECT EXISTS (${faulty})`)) {
       throw faultIn(table.name);
     }
@@ -71,7 +77,11 @@ export const replaceRows = async (
   const isReporting = await db.json('SELECT monitoring_opt_in FROM settings');
   await db.script(await db.value(SELECT_DROPS));
   await db.script(migrationScript(0, format));
+  // What the triggers would add is among the rows already.
+  const [dropTriggers, createTriggers] = await db.json(SELECT_TRIGGERS);
+  await db.script(dropTriggers);
   await insertRows(db, tables, unpack, onProgress);
+  await db.script(createTriggers);
   await db.script(migrationScript(format));
   await checkRows(db);
   await upsertContent(db, now);

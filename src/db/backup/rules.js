@@ -10,7 +10,7 @@ import {sessionOf} from '../../domain/session';
 const STATUSES = ['new', 'learning', 'mastered'];
 
 const oneOf = values => column =>
-  `${column} IN (${values.map(value => `'${value}'`)})`;
+  values.map(value => `${column} = '${value}'`).join(' OR ');
 const between = (least, most) => column =>
   `${column} BETWEEN ${least} AND ${most}`;
 const ofLength = (least, most) => column =>
@@ -35,6 +35,8 @@ const COLUMN_RULES = {
   review_count: count,
   revision: count,
   position: count,
+  reviews: count,
+  new_cards: count,
   due_at: moment,
   last_reviewed_at: moment,
   reviewed_at: moment,
@@ -44,13 +46,18 @@ const COLUMN_RULES = {
   practice_direction: oneOf(['forward', 'reverse', 'forms']),
 };
 
+// SQLite itself makes text of any JSON value that goes into a text column.
+const faultsOf = ({name, type, isKey}) =>
+  [
+    isKey && `${name} IS NULL`,
+    type !== 'text' && `${name} IS NOT NULL AND typeof(${name}) <> '${type}'`,
+    COLUMN_RULES[name] && `NOT (${COLUMN_RULES[name](name)})`,
+  ].filter(Boolean);
+
 /** SQL that is true of a row of `table` that breaks a rule. */
 export const isFaulty = ({columns, links}) =>
   [
-    ...columns.flatMap(({name, type, isKey}) => [
-      `typeof(${name}) <> '${type}'${isKey ? '' : ` AND ${name} IS NOT NULL`}`,
-      ...(COLUMN_RULES[name] ? [`NOT (${COLUMN_RULES[name](name)})`] : []),
-    ]),
+    ...columns.flatMap(faultsOf),
     ...links.map(
       ([column, parent, key]) =>
         `${column} IS NOT NULL AND ${column} NOT IN (SELECT ${key} FROM ${parent})`,

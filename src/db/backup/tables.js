@@ -1,7 +1,7 @@
 // What a backup holds follows from the schema, so a new table or column is in it by itself.
 
-// Triggers rebuild the first from the log, and the others come with the app's own words.
-const LEFT_OUT = ['daily_activity', 'word.details', 'word.twin_id'];
+// These come with the app's own words.
+const LEFT_OUT = ['word.details', 'word.twin_id'];
 
 const SELECT_TABLES = `
   SELECT json_group_array(json_object(
@@ -19,14 +19,12 @@ const SELECT_TABLES = `
  * key that gives its `order`, and its foreign keys as `links`: [column, table, its column].
  */
 export const selectTables = async db =>
-  (await db.json(SELECT_TABLES))
-    .filter(table => !LEFT_OUT.includes(table.name))
-    .map(table => ({
-      ...table,
-      columns: table.columns.filter(
-        column => !LEFT_OUT.includes(`${table.name}.${column.name}`),
-      ),
-    }));
+  (await db.json(SELECT_TABLES)).map(table => ({
+    ...table,
+    columns: table.columns.filter(
+      column => !LEFT_OUT.includes(`${table.name}.${column.name}`),
+    ),
+  }));
 
 /** How much the learner has made. This reads a database of any format. */
 export const selectHoldings = db =>
