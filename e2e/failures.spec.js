@@ -127,8 +127,8 @@ test('damage is named as the cause of a failed save, and of a failed launch', as
   );
   await app.launch();
   await app.tap('quick-food', 'show-answer', 'rate-good');
-  await expect(app.see('save-error')).toContainText(
-    'Could not save. The file that holds your words is damaged.',
+  await expect(app.see('problem')).toContainText(
+    'The file that holds your words is damaged.',
   );
 
   await changeDatabase(page, app.origin, damage('settings', 999999));

@@ -1,6 +1,7 @@
 // Kills the whole browser at random moments, then checks what is on disk.
 // KILLS sets how many times: `npm run test:kills` does 100.
 const {execSync} = require('node:child_process');
+const {createHash} = require('node:crypto');
 const {chromium} = require('@playwright/test');
 const fc = require('fast-check');
 const {inspectDatabase} = require('./support/database');
@@ -57,27 +58,39 @@ const STATE = `SELECT
   (SELECT total(reviews) FROM daily_activity) AS activity,
   (SELECT count(*) FROM word_list) AS lists`;
 
-test(`${KILLS} kills during ratings, imports and deletions leave nothing lost or half done`, async ({
-  origin,
-  launchOptions,
-}, info) => {
-  test.setTimeout(60000 + KILLS * 40000);
-  const profile = info.outputPath('profile');
-  const open = async () => {
+const moments = fc.sample(fc.noBias(fc.nat(1000)), {seed: 6, numRuns: KILLS});
+
+/** Returns `open()`, which starts a browser on one profile, and `kill(context)`. */
+const browsersOn = (profile, origin, launchOptions) => ({
+  open: async () => {
     const context = await chromium.launchPersistentContext(
       profile,
       launchOptions,
     );
     const [page] = context.pages();
     return {context, page, app: learnerOn(page, origin)};
-  };
-  const kill = async context => {
+  },
+  kill: async context => {
     const closed = new Promise(resolve => context.once('close', resolve));
     // The browser leads a process group of its own, which takes its workers down with it.
     const pid = execSync(`pgrep -of 'user-data-dir=[/]${profile.slice(1)}'`);
     process.kill(-Number(pid), 'SIGKILL');
     await closed;
-  };
+  },
+});
+
+const selectState = db => db.prepare(STATE).get();
+
+test(`${KILLS} kills during ratings, imports and deletions leave nothing lost or half done`, async ({
+  origin,
+  launchOptions,
+}, info) => {
+  test.setTimeout(60000 + KILLS * 40000);
+  const {open, kill} = browsersOn(
+    info.outputPath('profile'),
+    origin,
+    launchOptions,
+  );
 
   let browser = await open();
   await browser.app.launchWith(
@@ -88,7 +101,6 @@ test(`${KILLS} kills during ratings, imports and deletions leave nothing lost or
   await browser.app.launch();
 
   const shown = {ratings: 0};
-  const moments = fc.sample(fc.noBias(fc.nat(1000)), {seed: 6, numRuns: KILLS});
   for (const [round, moment] of moments.entries()) {
     const prepare = WORK[round % WORK.length];
     const [work, lasts] = await prepare(browser.app, browser.page, shown);
@@ -100,9 +112,7 @@ test(`${KILLS} kills during ratings, imports and deletions leave nothing lost or
     // The app recovers the database itself before it is inspected.
     browser = await open();
     await browser.app.launch();
-    const state = await inspectDatabase(browser.page, origin, db =>
-      db.prepare(STATE).get(),
-    );
+    const state = await inspectDatabase(browser.page, origin, selectState);
     expect(state, `${prepare.name}, round ${round}`).toMatchObject({
       integrity: 'ok',
       orphans: 0,
@@ -117,6 +127,111 @@ test(`${KILLS} kills during ratings, imports and deletions leave nothing lost or
       `kill ${round + 1} while ${prepare.name}: ${state.logs} ratings, ${state.lists} lists`,
     );
     await browser.app.launch();
+  }
+  await browser.context.close();
+});
+
+/** SQL for a history of `count` reviews of each of 1,000 words. */
+const history = count => `
+  DELETE FROM review_log; DELETE FROM progress;
+  INSERT INTO progress (word_id, status, due_at, review_count)
+    SELECT id, 'learning', 0, ${count} FROM word ORDER BY id LIMIT 1000;
+  WITH RECURSIVE day (n) AS (SELECT 1 UNION SELECT n + 1 FROM day WHERE n < ${count})
+  INSERT INTO review_log SELECT hex(randomblob(16)), word_id, 'good', n, date(2460000 + n), 'learning', 'learning', kind
+    FROM progress, day`;
+
+/** Takes the daily snapshots out of the browser, so that the app takes another, and reads all. */
+const collectSnapshots = page =>
+  page.evaluate(async () => {
+    const done = request =>
+      new Promise(
+        resolve => (request.onsuccess = () => resolve(request.result)),
+      );
+    const db = await done(indexedDB.open('snapshots'));
+    const store = db
+      .transaction('snapshots', 'readwrite')
+      .objectStore('snapshots');
+    const names = await done(store.getAllKeys());
+    const files = await done(store.getAll());
+    await done(store.delete(IDBKeyRange.bound('daily', 'dailz')));
+    return names
+      .map((name, index) => ({name, base64: files[index].toBase64()}))
+      .filter(({name}) => name !== 'saves');
+  });
+
+const isWhole = ({base64}) => {
+  const file = Buffer.from(base64, 'base64');
+  const bodyAt = file.indexOf('\n') + 1;
+  const sum = createHash('sha256').update(file.subarray(bodyAt)).digest('hex');
+  return file.subarray(0, bodyAt).includes(sum);
+};
+
+const SAFEKEEPING = [
+  async function restoring(app, file) {
+    await app.chooseBackup(file);
+    await app.see('dialog-confirm').waitFor();
+    return [() => app.see('dialog-confirm').dispatchEvent('click'), 1200];
+  },
+  async function backingUp(app) {
+    await app.see('backup-save').waitFor();
+    return [() => app.see('backup-save').dispatchEvent('click'), 300];
+  },
+  async function takingASnapshot(app) {
+    // It starts two seconds after the last change.
+    await app.tap('dailyNewLimit-more', 'dailyNewLimit-less');
+    await pause(1950);
+    return [async () => {}, 500];
+  },
+];
+
+test(`${KILLS} kills during restores, backups and snapshots leave the old data or the new`, async ({
+  origin,
+  launchOptions,
+}, info) => {
+  test.setTimeout(60000 + KILLS * 40000);
+  const {open, kill} = browsersOn(
+    info.outputPath('profile'),
+    origin,
+    launchOptions,
+  );
+  let browser = await open();
+  const collections = [];
+  for (const count of [20, 30]) {
+    await browser.app.launchWith(history(count));
+    await browser.app.tap('tab-settings');
+    const file = info.outputPath(`${count}.flashcards`);
+    await (await browser.app.download('backup-save')).saveAs(file);
+    const state = await inspectDatabase(browser.page, origin, selectState);
+    collections.unshift({file, state});
+  }
+
+  for (const [round, moment] of moments.entries()) {
+    const [old, other] = collections;
+    const prepare = SAFEKEEPING[round % SAFEKEEPING.length];
+    await browser.app.launch();
+    await browser.app.tap('tab-settings');
+    const [work, lasts] = await prepare(browser.app, other.file);
+    const working = work().catch(() => {});
+    await pause((moment / 1000) * lasts);
+    await kill(browser.context);
+    await working;
+
+    browser = await open();
+    await browser.app.launch();
+    const state = await inspectDatabase(browser.page, origin, selectState);
+    const snapshots = await collectSnapshots(browser.page);
+    const isNew = prepare.name === 'restoring' && state.logs !== old.state.logs;
+    expect(state).toEqual((isNew ? other : old).state);
+    expect(snapshots.every(isWhole)).toBe(true);
+    if (isNew) {
+      expect(snapshots.map(({name}) => name)).toContainEqual(
+        expect.stringMatching(`^restore_.*_${old.state.logs}$`),
+      );
+      collections.reverse();
+    }
+    console.log(
+      `kill ${round + 1} while ${prepare.name}: ${isNew ? 'new' : 'old'} data, ${snapshots.length} snapshots`,
+    );
   }
   await browser.context.close();
 });

@@ -73,10 +73,11 @@ export const watchOverData = () => {
   let snapshotTimer;
   let changes = 0;
   let isTaking = false;
+  let isAway = false;
   // Damage that the learner has put off would come up again with each snapshot.
   let isOver = useLaunchStore.getState().wasInUse;
 
-  const isIdle = () => !isStudying() || AppState.currentState === 'background';
+  const isIdle = () => isAway || !isStudying();
 
   const snapshotSoon = (delay = QUIET_MS) => {
     clearTimeout(snapshotTimer);
@@ -116,7 +117,8 @@ export const watchOverData = () => {
   });
   const subscription = AppState.addEventListener('change', state => {
     noticeCleared();
-    snapshotSoon(state === 'background' ? 0 : QUIET_MS);
+    isAway = state === 'background';
+    snapshotSoon(isAway ? 0 : QUIET_MS);
   });
   snapshotSoon();
 

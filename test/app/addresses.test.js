@@ -11,6 +11,10 @@ const params = {
   tense: 'presente',
 };
 
-test.each(Object.keys(screens))('%s is found at its own address', name => {
+const routes = Object.keys(screens).filter(
+  name => !['Recovery', 'watchOverData'].includes(name),
+);
+
+test.each(routes)('%s is found at its own address', name => {
   expect(placeAt(addressOf({name, params}))).toEqual({name, params});
 });

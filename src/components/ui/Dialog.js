@@ -6,8 +6,13 @@ import Button from './Button';
 import DoubleTapShield from './DoubleTapShield';
 import Panel from './Panel';
 
-/** The one dialog, since Alert does nothing on the web. It is open while it is mounted, and cannot be left without `onCancel`. */
-const Dialog = ({title, cancelLabel = 'Cancel', onCancel, children}) => {
+const stay = () => {};
+
+/**
+ * The one dialog, since Alert does nothing on the web. It is open while it is mounted.
+ * Without `onCancel` it cannot be left.
+ */
+const Dialog = ({title, cancelLabel = 'Cancel', onCancel = stay, children}) => {
   const styles = useStyles();
   useEffect(() => {
     openDialogs.add(onCancel);
@@ -27,7 +32,7 @@ const Dialog = ({title, cancelLabel = 'Cancel', onCancel, children}) => {
         contentContainerStyle={styles.centre}>
         <Panel title={title} style={styles.dialog}>
           {children}
-          {onCancel && (
+          {onCancel !== stay && (
             <Button
               kind="quiet"
               label={cancelLabel}

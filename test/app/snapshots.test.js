@@ -1,0 +1,137 @@
+import fs from 'node:fs';
+import {screen} from '@testing-library/react-native';
+import {Paths} from 'expo-file-system';
+import {DAY} from '../../src/domain/days';
+import {loadSnapshots} from '../../src/services/backups/snapshots';
+import {
+  NOW,
+  launch,
+  pass,
+  rate,
+  setAppState,
+  shows,
+  tap,
+  textOf,
+} from '../support/app';
+import {disk} from '../support/sqlite';
+
+const wait = () => pass(3000);
+
+const reviewsKept = async () =>
+  (await loadSnapshots()).map(snapshot => snapshot.reviews);
+
+const launchOnDay = async day => {
+  jest.setSystemTime(NOW + day * DAY);
+  await launch();
+};
+
+const rateOne = async () => {
+  await tap('quick-food');
+  await rate('easy');
+  await tap('leave');
+  await wait();
+};
+
+afterEach(() => jest.restoreAllMocks());
+
+test('one snapshot is taken on a day with changes, and three are kept', async () => {
+  await launch();
+  await wait();
+  expect(await reviewsKept()).toEqual([]);
+  for (const day of [0, 1, 2, 3]) {
+    await launchOnDay(day);
+    await rateOne();
+  }
+  await rateOne();
+  expect(await reviewsKept()).toEqual([4, 3, 2]);
+  for (const day of [4, 5]) {
+    await launchOnDay(day);
+    await wait();
+    expect(await reviewsKept()).toEqual([5, 4, 3]);
+  }
+});
+
+test('none is taken while a card waits, unless the app is put away', async () => {
+  await launch();
+  await tap('quick-food');
+  await rate('good');
+  await wait();
+  expect(await reviewsKept()).toEqual([]);
+  await setAppState('background');
+  expect(await reviewsKept()).toEqual([1]);
+});
+
+test('a change made while one is being taken goes first, and is in it', async () => {
+  await launch();
+  await tap('quick-food');
+  await rate('good');
+  await tap('leave', 'tab-settings');
+  let resume;
+  disk.beforeSql = sql =>
+    !resume &&
+    sql.includes('FILTER (WHERE id IS NULL') &&
+    new Promise(resolve => (resume = resolve));
+  await wait();
+  await tap('theme-dark');
+  resume();
+  await pass();
+  expect(screen.getByTestId('theme-dark')).toBeChecked();
+  expect(await reviewsKept()).toEqual([]);
+  await wait();
+  await tap('theme-light');
+  await tap('bring-back', 'dialog-confirm');
+  expect(screen.getByTestId('theme-dark')).toBeChecked();
+});
+
+test('short of room, older snapshots go and no new one is taken', async () => {
+  for (const day of [0, 1]) {
+    await launchOnDay(day);
+    await rateOne();
+  }
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(4e6);
+  await launchOnDay(2);
+  await rateOne();
+  expect(await reviewsKept()).toEqual([2]);
+});
+
+test('a deleted database is not passed over, and displaces no snapshot', async () => {
+  await launch();
+  await rateOne();
+  disk.erase();
+  for (const day of [1, 2]) {
+    await launchOnDay(day);
+    await wait();
+    expect(textOf('problem')).toContain('Your words are missing');
+  }
+  await tap('start-afresh', 'dialog-confirm');
+  await launchOnDay(3);
+  await wait();
+  expect(textOf('in-progress-count')).toBe('0');
+  expect(await reviewsKept()).toEqual([1]);
+});
+
+test('a damaged value is told, displaces no snapshot, and can be put off', async () => {
+  await launch();
+  await rateOne();
+  await rateOne();
+  disk.db.exec("UPDATE review_log SET prev_status = 'nex'");
+  await launchOnDay(1);
+  await wait();
+  expect(textOf('problem')).toContain('is damaged');
+  expect(await reviewsKept()).toEqual([1]);
+  await tap('leave-damaged');
+  await wait();
+  expect(textOf('in-progress-count')).toBe('2');
+});
+
+test('a database that will not open gives way to the snapshot', async () => {
+  await launch();
+  await rateOne();
+  disk.close();
+  fs.writeFileSync(disk.file, Buffer.alloc(100), {flag: 'r+'});
+  await launch();
+  await tap('restore-snapshot');
+  expect(textOf('in-progress-count')).toBe('1');
+  await launch();
+  expect(shows('problem')).toBe(false);
+});
