@@ -170,7 +170,7 @@ const SAFEKEEPING = [
   async function restoring(app, file) {
     await app.chooseBackup(file);
     await app.see('dialog-confirm').waitFor();
-    return [() => app.see('dialog-confirm').dispatchEvent('click'), 1200];
+    return [() => app.see('dialog-confirm').dispatchEvent('click'), 900];
   },
   async function backingUp(app) {
     await app.see('backup-save').waitFor();

@@ -221,6 +221,22 @@ test('site data cleared while the tab is open stops the ratings, and none is los
   await expect(app.see('in-progress-count')).toHaveText('0');
 });
 
+base(
+  'in private browsing, where cleared files cannot be read, the latest snapshot is kept',
+  async ({app, page, context}) => {
+    await studyUntilSnapshot(app);
+    const devtools = await context.newCDPSession(page);
+    await devtools.send('Storage.clearDataForOrigin', {
+      origin: app.origin,
+      storageTypes: 'all',
+    });
+    await app.tap('theme-dark', 'restore-snapshot');
+    await expect(app.see('problem')).toContainText(MISSING);
+    await app.tap('restore-snapshot');
+    await expectToStudyOn(app, 3);
+  },
+);
+
 test('Home offers a backup where the browser may clear real progress, until one is made', async ({
   app,
   page,

@@ -11,3 +11,5 @@ export const mendStorage = async () => {};
 export const isStorageCleared = async () => false;
 
 export const isStorageKept = async () => true;
+
+export {reloadAppAsync as restartAtHome} from 'expo';

@@ -81,3 +81,9 @@ export const isStorageCleared = () =>
 
 /** Whether the browser has promised not to clear this site's data by itself. */
 export const isStorageKept = () => navigator.storage.persisted();
+
+/** Loads the app anew at Home, which is the only way to a new pool. */
+export const restartAtHome = () => {
+  location.replace(location.pathname);
+  return never();
+};

@@ -1,12 +1,16 @@
 // The ways out of a database that is `damaged`, has `lost` saves, or was `cleared` while open.
-import {reloadAppAsync} from 'expo';
 import {DATABASE_NAME, read, renewDatabase} from '../db/connection';
 import {selectSaves} from '../db/saves';
 import {MINUTE} from '../domain/days';
 import {readDatabaseFiles} from '../services/backups/databaseFiles';
-import {loadSnapshots, saveSnapshot} from '../services/backups/snapshots';
+import {
+  loadSnapshots,
+  putBackHeld,
+  saveSnapshot,
+} from '../services/backups/snapshots';
 import {tar} from '../services/backups/tar';
 import {shareFile} from '../services/files/shareFile';
+import {restartAtHome} from '../services/storageAccess';
 import {loadHoldings, makeBackup, restore} from './backups';
 import {useLaunchStore} from './launchStore';
 import {loadWitnessed, recordSave, witness} from './saves';
@@ -14,7 +18,7 @@ import {showToast} from './toastStore';
 
 /**
  * The `snapshots`, and what is left: its `holdings`, null if nothing, and whether it `isBehind`
- * the latest snapshot. `isRescuing` is true just after the reload in `rescue`.
+ * the latest snapshot. `isRescuing` is true just after the restart in `rescue`.
  */
 export const loadRemains = async problem => {
   const snapshots = await loadSnapshots();
@@ -43,12 +47,17 @@ export const recover = async (problem, backup, onProgress) => {
   await useLaunchStore.getState().carryOn();
 };
 
-/** Keeps what this tab still holds as a snapshot. Only a reload gets new files to restore it into. */
+/**
+ * Stores what this tab still holds as a snapshot, to be restored after a restart. That is the
+ * database where its deleted files can still be read, and else the latest snapshot.
+ */
 export const rescue = async onProgress => {
-  const backup = await makeBackup(read, onProgress);
-  await witness(backup.saves + 1);
-  await saveSnapshot('rescue', backup);
-  await reloadAppAsync();
+  const {saves} = await makeBackup(read, onProgress).then(
+    backup => saveSnapshot('rescue', backup),
+    async error => (await putBackHeld()) ?? Promise.reject(error),
+  );
+  await witness(saves + 1);
+  await restartAtHome();
 };
 
 export const shareDamagedFiles = async () =>

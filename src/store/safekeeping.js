@@ -7,6 +7,7 @@ import {selectSaves} from '../db/saves';
 import {isSnapshotDue} from '../domain/backups';
 import {causeOf} from '../domain/failures';
 import {
+  holdLatest,
   loadSnapshots,
   pruneSnapshots,
   saveSnapshot,
@@ -93,6 +94,7 @@ export const watchOverData = () => {
       await takeDailySnapshot(
         () => changes === before && isIdle() && !isOver,
       ).catch(error => error instanceof Disturbed && snapshotSoon());
+      await holdLatest().catch(ignore);
       isTaking = false;
     }
   };

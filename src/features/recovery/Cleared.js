@@ -1,7 +1,7 @@
-import {reloadAppAsync} from 'expo';
 import useReplacing from '../../components/backup/useReplacing';
 import Button from '../../components/ui/Button';
 import FailurePage from '../../components/ui/FailurePage';
+import {restartAtHome} from '../../services/storageAccess';
 import {rescue} from '../../store/recovery';
 
 const LET_GO = {
@@ -9,7 +9,7 @@ const LET_GO = {
   message:
     'What this tab still holds is lost. You can restore a backup file afterwards, in Settings.',
   action: 'Start afresh',
-  job: () => reloadAppAsync(),
+  job: () => restartAtHome(),
 };
 
 const Cleared = () => {

@@ -7,7 +7,7 @@ export const DELETES_DAMAGED = 'The damaged file is deleted.';
 const describeLeft = holdings =>
   holdings
     ? `What is left has ${describeHoldings(holdings)}.`
-    : 'None of your progress or lists is left.';
+    : 'No progress or list is left.';
 
 const describeLatest = latest =>
   latest

@@ -45,3 +45,21 @@ export const removeSnapshots = snapshots =>
 
 export const pruneSnapshots = async isShortOfRoom =>
   removeSnapshots(surplusOf(await loadAll(), isShortOfRoom));
+
+let held;
+
+/** Keeps the latest snapshot in memory too, where clearing the site's data does not reach it. */
+export const holdLatest = async () => {
+  const [latest] = await loadSnapshots();
+  if (latest && latest.name !== held?.name) {
+    held = {...latest, bytes: await readSnapshot(latest)};
+  }
+};
+
+/** Stores that snapshot again, and resolves to it. Resolves to undefined if none is held. */
+export const putBackHeld = async () => {
+  if (held) {
+    await writeToVault(held.name, held.bytes);
+  }
+  return held;
+};
