@@ -39,6 +39,7 @@ export const planStudy = ({due, ready, unseen, intake}, now) => {
       ...shuffled(arriving, keyOf, seed),
       ...fresh,
     ]),
+    arriving,
     dueCount: due.length + arriving.length,
     newCount: fresh.length,
     hasUnseen: unseen.length > 0,

@@ -115,12 +115,22 @@ export const caughtUp = (session, held, {states, intake}) => {
   ]);
 };
 
-/** Adds those of `cards` that are not in the queue. */
-export const toppedUp = (session, cards) => {
+/**
+ * Adds those of a fresh plan's `cards` that are not in the queue. Its `arriving` ones fill today's
+ * allowance, so each new card that the queue holds besides them takes the place of one.
+ */
+export const toppedUp = (session, {cards, arriving}) => {
   const queued = new Set(session.queue.map(keyOf));
+  const isMissing = card => !queued.has(keyOf(card));
+  const accounted = new Set([
+    ...cards.map(keyOf),
+    ...session.steps.filter(isAnswer).map(step => keyOf([step.wordId, step.kind])),
+  ]);
+  const others = [...queued].filter(key => !accounted.has(key));
+  const displaced = arriving.filter(isMissing).slice(0, others.length);
   return withCards(
     session,
     'add',
-    cards.filter(card => !queued.has(keyOf(card))),
+    cards.filter(card => isMissing(card) && !displaced.includes(card)),
   );
 };

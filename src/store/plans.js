@@ -47,12 +47,13 @@ export const loadPlan = async (scope, now) => {
     loadUnfinished(scope, now),
     loadCandidates(scope, now),
   ]);
-  const {cards, dueCount, newCount, hasUnseen} = planStudy(candidates, now);
+  const fresh = planStudy(candidates, now);
+  const {cards, dueCount, newCount, hasUnseen} = fresh;
   const {nextDueAt, listName, earlierRatings} = candidates;
   if (unfinished) {
     // A review also takes in what has fallen due since, so that it holds all that Home counts.
     const session =
-      scope.kind === 'due' ? toppedUp(unfinished, cards) : unfinished;
+      scope.kind === 'due' ? toppedUp(unfinished, fresh) : unfinished;
     return withWord({session}, now);
   }
   if (cards.length > 0 || scope.kind === 'due') {

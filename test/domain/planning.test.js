@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {planPractice, planStudy} from '../../src/domain/planning';
+import {sessionOf, toppedUp} from '../../src/domain/session';
 import {spaced} from '../../src/domain/spacing';
 import {holds} from '../support/seeded';
 import {travelTo} from '../support/timeZone';
@@ -119,3 +120,13 @@ test('round after round, practice reaches every word before it repeats one', () 
       },
     ),
   ));
+
+test('a resumed review takes in due cards, and no more new ones than the allowance has room for', () => {
+  const [kept, offered, second] = ['a', 'b', 'c'].map(id => [id, 'recall', 0]);
+  const due = ['d', 'meaning', 7];
+  const {queue} = toppedUp(sessionOf({cards: [kept]}), {
+    cards: [due, offered, second],
+    arriving: [offered, second],
+  });
+  expect(queue).toEqual([kept, due, second]);
+});

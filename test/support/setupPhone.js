@@ -3,9 +3,15 @@ import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('expo-sqlite', () => require('./sqlite'));
 jest.mock('expo-crypto', () => {
-  const {createHash, randomUUID} = require('node:crypto');
+  const {createHash} = require('node:crypto');
+  let made = 0;
   return {
-    randomUUID,
+    // The same ids on every run, so that a seeded test repeats.
+    randomUUID: () =>
+      createHash('md5')
+        .update(String(made++))
+        .digest('hex')
+        .replace(/^(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-4$3-8$4-'),
     digest: async (algorithm, bytes) =>
       new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer,
   };
