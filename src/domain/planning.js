@@ -2,7 +2,6 @@
 import {allowancesOf, withinAllowance} from './allowance';
 import {KINDS} from './cards';
 import {localDate, startOfDay} from './days';
-import {keyOf} from './session';
 import {shuffled} from './shuffle';
 import {spaced} from './spacing';
 
@@ -22,7 +21,7 @@ const inReviewOrder = (due, seed) => {
   }
   return [...days]
     .sort(([a], [b]) => a - b)
-    .flatMap(([, cards]) => shuffled(cards, keyOf, seed));
+    .flatMap(([, cards]) => shuffled(cards, seed));
 };
 
 /** All due cards, then the recall cards and the new cards that their allowances let in. */
@@ -36,7 +35,7 @@ export const planStudy = ({due, ready, unseen, intake}, now) => {
   return {
     cards: spaced([
       ...inReviewOrder(due, seed),
-      ...shuffled(arriving, keyOf, seed),
+      ...shuffled(arriving, seed),
       ...fresh,
     ]),
     arriving,
@@ -53,14 +52,13 @@ export const planStudy = ({due, ready, unseen, intake}, now) => {
 export const planPractice = (words, seed) => {
   const startsLap = words.every(word => word.isPractised);
   const left = words.filter(word => startsLap || !word.isPractised);
-  const byId = word => word.id;
   const met = left.filter(word => word.isMet);
   const round = [
-    ...shuffled(met, byId, seed),
+    ...shuffled(met, seed),
     ...left.filter(word => !word.isMet),
   ].slice(0, PRACTICE_ROUND);
   return {
-    round: shuffled(round, byId, seed),
+    round: shuffled(round, seed),
     startsLap,
     doneBefore: words.length - left.length,
     total: words.length,

@@ -4,6 +4,8 @@ import {SIZE} from '../../theme';
 import ListCell from './ListCell';
 
 const STAY_PUT = {disabled: true};
+// FlashList would add two rows at a time, and lay the page out after each pair.
+const A_SCREENFUL = {initialDrawBatchSize: 12};
 const Gap = () => <View style={styles.gap} />;
 
 /** A list of any length in a `fixed` screen. It draws only the rows in view, under its `header`. */
@@ -12,6 +14,7 @@ const Rows = ({header, ...props}) => (
     maintainVisibleContentPosition={STAY_PUT}
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={styles.content}
+    overrideProps={A_SCREENFUL}
     drawDistance={120}
     CellRendererComponent={ListCell}
     ItemSeparatorComponent={Gap}

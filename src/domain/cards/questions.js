@@ -45,5 +45,5 @@ export const practisedKind = (word, {direction, drill}, seed) => {
     return 'meaning';
   }
   const tenses = direction === 'forms' ? drilledTenses(word, drill) : [];
-  return shuffled(tenses, String, seed + word.id)[0] ?? 'recall';
+  return shuffled(tenses, seed + word.id)[0] ?? 'recall';
 };

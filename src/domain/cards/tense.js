@@ -4,7 +4,7 @@ import {italianOf} from './sides';
 
 /** The missed person again, or else each in turn, with a turn more for the irregular ones. */
 const rowToAsk = (rows, seed, {slot, count}) => {
-  const all = shuffled(rows, row => row.slot, seed);
+  const all = shuffled(rows, seed);
   const cycle = [...all.filter(row => row.irregular), ...all];
   return rows.find(row => row.slot === slot) ?? cycle[count % cycle.length];
 };

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import useHasDrawn from '../../components/hooks/useHasDrawn';
 import Button from '../../components/ui/Button';
 import WordRow from '../../components/words/WordRow';
 import {RADIUS} from '../../theme';
@@ -10,6 +11,10 @@ const TRAY = 96;
 const SwipeableWord = ({word, query, onOpen, onDelete}) => {
   const [swiped, setSwiped] = useState(false);
   const [open, setOpen] = useState(false);
+  // Setting up the gesture costs more than the row, so it waits until the row shows.
+  if (!useHasDrawn()) {
+    return <WordRow word={word} query={query} onOpen={onOpen} />;
+  }
   return (
     <Swipeable
       testID="swipeable-word"

@@ -1,5 +1,6 @@
-import {useCallback, useDeferredValue, useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
+import useHasDrawn from '../../components/hooks/useHasDrawn';
 import Button from '../../components/ui/Button';
 import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
@@ -24,9 +25,9 @@ const TopicDetailScreen = ({navigation, route}) => {
     () => plan.data && currentCardOf(plan.data),
     [plan.data],
   );
-  const words = useLiveQuery(useCallback(() => loadWords(scope), [scope]));
-  // The card is drawn first, and the rows in a later frame.
-  const rows = useDeferredValue(words.data);
+  const loadTopicWords = useCallback(() => loadWords(scope), [scope]);
+  const hasCard = useHasDrawn(Boolean(plan.data || plan.error));
+  const words = useLiveQuery(hasCard ? loadTopicWords : null);
   const {width, height} = useWindowDimensions();
   const twoPanes = width >= TWO_PANES_FROM && width > height;
 
@@ -63,7 +64,7 @@ const TopicDetailScreen = ({navigation, route}) => {
         )}
         <View style={styles.pane}>
           <WordList
-            words={rows}
+            words={words.data}
             reachesOut
             header={
               <>
