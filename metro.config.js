@@ -5,9 +5,17 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs on WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 
-// A module starts up when it is first used, not when it is imported.
+// In laterScreens.js a feature starts up when it is first used, not when it is imported. Doing so in
+// every file measures no quicker at launch, and leaves that work to the first taps.
+const OTHER_FILES = new Proxy(
+  {},
+  {has: (_, file) => !file.endsWith('laterScreens.js')},
+);
 config.transformer.getTransformOptions = async () => ({
-  transform: {experimentalImportSupport: true, inlineRequires: true},
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: {blockList: OTHER_FILES},
+  },
 });
 
 // Metro bundles and runs all that a package's index names. The charts need two of victory's shapes.

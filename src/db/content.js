@@ -36,8 +36,8 @@ export const upsertContent = async (db, now) => {
     await db.run(UPSERT_WORDS, id, iso(now), JSON.stringify(words));
   }
   await db.script(DELETE_RETIRED_WORDS);
-  await linkTwins(db);
   await db.run('UPDATE settings SET content_version = ?', CONTENT_VERSION);
+  await linkTwins(db);
 };
 
 /** Reads queue behind it. */

@@ -1,14 +1,18 @@
 // Links own words to the built-in words that they clearly are.
-import {loadTopics} from '../content';
+import {createTwinFinder} from '../domain/twins';
+import {WORD, WORDS_WITH_PROGRESS, wordOf} from './words';
 
-let findTwin;
+let finder = {};
 
-const loadTwinFinder = async () => {
-  const [{createTwinFinder}, topics] = await Promise.all([
-    import('../domain/twins'),
-    loadTopics(),
-  ]);
-  return (findTwin ??= createTwinFinder(topics.flatMap(topic => topic.words)));
+const loadTwinFinder = async db => {
+  const version = await db.value('SELECT content_version FROM settings');
+  if (finder.version !== version) {
+    const rows = await db.json(
+      `SELECT json_group_array(${WORD}) FROM ${WORDS_WITH_PROGRESS} WHERE w.topic_id IS NOT NULL`,
+    );
+    finder = {version, find: createTwinFinder(rows.map(wordOf))};
+  }
+  return finder.find;
 };
 
 /** Renews the twin of each own word that meets `condition`. */
@@ -19,7 +23,7 @@ export const linkTwins = async (db, condition = 'true', ...params) => {
     ...params,
   );
   if (words.length > 0) {
-    const find = await loadTwinFinder();
+    const find = await loadTwinFinder(db);
     const changes = words.flatMap(([id, term, translation, before]) => {
       const twinId = find({term, translation})?.id ?? null;
       return twinId === before ? [] : [[id, twinId]];

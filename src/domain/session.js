@@ -124,7 +124,9 @@ export const toppedUp = (session, {cards, arriving}) => {
   const isMissing = card => !queued.has(keyOf(card));
   const accounted = new Set([
     ...cards.map(keyOf),
-    ...session.steps.filter(isAnswer).map(step => keyOf([step.wordId, step.kind])),
+    ...session.steps
+      .filter(isAnswer)
+      .map(step => keyOf([step.wordId, step.kind])),
   ]);
   const others = [...queued].filter(key => !accounted.has(key));
   const displaced = arriving.filter(isMissing).slice(0, others.length);

@@ -19,5 +19,10 @@ export const watchOverDataLater = () => {
 
 export const Recovery = later.component(screens => screens.Recovery);
 
+export const ReviewReadAhead = later.component(
+  screens => screens.ReviewReadAhead,
+  () => null,
+);
+
 /** The screen that laterScreens.js exports under its route's name. */
 export default later.component((screens, {route}) => screens[route.name]);

@@ -5,7 +5,7 @@ import {enableScreens, screensEnabled} from 'react-native-screens';
 import Icon from '../components/ui/Icon';
 import {HomeScreen} from '../features/home';
 import {TYPE, useColors} from '../theme';
-import Later from './Later';
+import Later, {ReviewReadAhead} from './Later';
 
 // Off by default on the web, where the other tabs would stay within the keyboard's reach.
 if (!screensEnabled()) {
@@ -29,6 +29,13 @@ const optionsOf =
     ),
   });
 
+const Home = props => (
+  <>
+    <HomeScreen {...props} />
+    <ReviewReadAhead />
+  </>
+);
+
 const Tabs = () => {
   const colors = useColors();
   const {bottom} = useSafeAreaInsets();
@@ -41,11 +48,7 @@ const Tabs = () => {
         tabBarLabelStyle: styles.label,
         tabBarStyle: {height: BAR_HEIGHT + bottom},
       }}>
-      <Tab.Screen
-        name="Home"
-        component={HomeScreen}
-        options={optionsOf('home')}
-      />
+      <Tab.Screen name="Home" component={Home} options={optionsOf('home')} />
       <Tab.Screen name="Topics" component={Later} options={optionsOf('grid')} />
       <Tab.Screen
         name="Lists"

@@ -22,7 +22,7 @@ export {
 } from '../features/search';
 export {SettingsScreen as Settings} from '../features/settings';
 export {StatsScreen as Stats} from '../features/stats';
-export {StudyScreen as Study} from '../features/study';
+export {ReviewReadAhead, StudyScreen as Study} from '../features/study';
 export {
   KnownWordsScreen as KnownWords,
   TopicDetailScreen as TopicDetail,

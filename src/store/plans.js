@@ -54,7 +54,7 @@ export const loadPlan = async (scope, now) => {
     // A review also takes in what has fallen due since, so that it holds all that Home counts.
     const session =
       scope.kind === 'due' ? toppedUp(unfinished, fresh) : unfinished;
-    return withWord({session}, now);
+    return withWord({session, staleAt: nextDueAt}, now);
   }
   if (cards.length > 0 || scope.kind === 'due') {
     const session = newSession({
@@ -72,6 +72,16 @@ export const loadPlan = async (scope, now) => {
     },
     staleAt: nextDueAt,
   };
+};
+
+const loaders = new Map();
+
+/** The query for a scope's plan. A screen that runs it ahead shares its result with the next. */
+export const planQueryOf = scope => {
+  if (!loaders.has(scope.id)) {
+    loaders.set(scope.id, now => loadPlan(scope, now));
+  }
+  return loaders.get(scope.id);
 };
 
 const loadDrillScope = async () => {

@@ -15,7 +15,7 @@ export const deferred = importModule => {
     return loaded;
   };
 
-  const component = pick => {
+  const component = (pick, Fallback = QueryFallback) => {
     const Deferred = props => {
       const [{module, error}, setAttempt] = useState({module: loaded});
       useEffect(() => {
@@ -27,7 +27,7 @@ export const deferred = importModule => {
         }
       }, [module, error]);
       if (!module) {
-        return <QueryFallback error={error} retry={() => setAttempt({})} />;
+        return <Fallback error={error} retry={() => setAttempt({})} />;
       }
       const Component = pick(module, props);
       return <Component {...props} />;

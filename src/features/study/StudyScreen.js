@@ -3,13 +3,22 @@ import {takePrepared} from '../../components/hooks/useStartStudy';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
+import {DUE_SCOPE} from '../../domain/scopes';
 import {keepForReload, takeKept} from '../../services/reloads';
-import {loadRoutePlan, withWord} from '../../store/plans';
+import {loadRoutePlan, planQueryOf, withWord} from '../../store/plans';
+import {peekQuery} from '../../store/queries';
 import {SessionContext, createSessionStore} from '../../store/sessionStore';
 import Session from './Session';
 
 const opened = ({plan, flipped}) =>
   plan.word ? {store: createSessionStore(plan, flipped)} : {isEmpty: true};
+
+const readAhead = ({scopeId, practice}) => ({
+  plan:
+    scopeId === DUE_SCOPE.id &&
+    !practice &&
+    peekQuery(planQueryOf(DUE_SCOPE))?.data,
+});
 
 const openPlan = ({key, params}, now) => {
   const round = takeKept(key);
@@ -26,8 +35,8 @@ const keepRound = (key, store) =>
 /** Opens the session that its route names. Later ones, begun from the summary, replace it in the store. */
 const StudyScreen = ({route}) => {
   const [{store, isEmpty, error}, setState] = useState(() => {
-    const prepared = takePrepared();
-    return prepared ? opened(prepared) : {};
+    const prepared = takePrepared() ?? readAhead(route.params);
+    return prepared.plan ? opened(prepared) : {};
   });
   const isLoading = !store && !isEmpty && !error;
 

@@ -1,1 +1,2 @@
 export {default as StudyScreen} from './StudyScreen';
+export {default as ReviewReadAhead} from './ReviewReadAhead';

@@ -6,7 +6,7 @@ import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
 import WordList from '../../components/words/WordList';
 import WordRow from '../../components/words/WordRow';
-import {loadPlan} from '../../store/plans';
+import {planQueryOf} from '../../store/plans';
 import {loadWords} from '../../db/words';
 import {currentCardOf} from '../../store/sessionModes';
 import {useLiveQuery} from '../../store/useLiveQuery';
@@ -19,7 +19,7 @@ const TWO_PANES_FROM = 560;
 const TopicDetailScreen = ({navigation, route}) => {
   const {topicId} = route.params;
   const scope = useTopicScope(topicId);
-  const loadTopicPlan = useCallback(now => loadPlan(scope, now), [scope]);
+  const loadTopicPlan = planQueryOf(scope);
   const plan = useLiveQuery(loadTopicPlan);
   const card = useMemo(
     () => plan.data && currentCardOf(plan.data),

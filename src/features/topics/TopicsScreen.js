@@ -26,6 +26,7 @@ const TopicsScreen = () => {
             <TopicTile
               key={topic.id}
               topic={topic}
+              level={level}
               {...totals.data[topic.id]}
             />
           ))}
