@@ -4,6 +4,7 @@ import Row from './Row';
 import {formatShare} from '../../domain/text';
 import {FILLS, themed} from '../../theme';
 
+const PILL = 20;
 const PILL_STARTS = [0, 20, 40, 60, 80];
 // A single word fills this much, so that it can be seen.
 const LEAST_PERCENT = 3;
@@ -22,20 +23,24 @@ const MasteryPills = ({count, mastered, learning}) => {
   return (
     <Row gap={3}>
       {PILL_STARTS.map(start => (
-        <View key={start} style={styles.pill}>
-          {fills.map(
-            ([end, fill], layer) =>
-              end > start && (
-                <View
-                  key={layer}
-                  style={[
-                    styles.fill,
-                    fill,
-                    {width: `${Math.min(100, (end - start) * 5)}%`},
-                  ]}
-                />
-              ),
-          )}
+        <View
+          key={start}
+          style={[
+            styles.pill,
+            fills.findLast(([end]) => end >= start + PILL)?.[1],
+          ]}>
+          {fills
+            .filter(([end]) => end > start && end < start + PILL)
+            .map(([end, fill], layer) => (
+              <View
+                key={layer}
+                style={[
+                  styles.part,
+                  fill,
+                  {width: `${(100 * (end - start)) / PILL}%`},
+                ]}
+              />
+            ))}
         </View>
       ))}
       <AppText variant="caption" tone="muted" bold style={styles.figure}>
@@ -54,7 +59,7 @@ const useStyles = themed(colors =>
       overflow: 'hidden',
       backgroundColor: colors.track,
     },
-    fill: {position: 'absolute', height: '100%'},
+    part: {position: 'absolute', height: '100%'},
     learning: {backgroundColor: FILLS.yellow},
     mastered: {backgroundColor: colors.marks.green},
     figure: {marginLeft: 5},

@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import {useDeferredValue} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import CardTools from '../../components/card/CardTools';
 import Headword from '../../components/card/Headword';
 import AppText from '../../components/ui/AppText';
@@ -32,6 +34,8 @@ const DetailsButton = ({word}) => {
 /** The Italian leads, whichever side it is, with the other side under it. */
 const CardBack = ({card: {word, question}, verdict, compact}) => {
   const {prompt, answer, person, rows} = question;
+  // These are out of sight for the first half of the turn, so the turn need not wait for them.
+  const showsFacts = useDeferredValue(true, useReducedMotion());
   const sides = [
     {...answer, testID: 'card-translation', ...(!verdict && ANNOUNCED)},
     {...prompt, testID: 'card-term'},
@@ -92,16 +96,17 @@ const CardBack = ({card: {word, question}, verdict, compact}) => {
             )}
           </AppText>
         </View>
-        {rows ? (
-          <FormTable
-            label={question.label}
-            rows={rows}
-            chosenSlot={question.slot}
-            oneColumn
-          />
-        ) : (
-          <WordFacts word={word} />
-        )}
+        {showsFacts &&
+          (rows ? (
+            <FormTable
+              label={question.label}
+              rows={rows}
+              chosenSlot={question.slot}
+              oneColumn
+            />
+          ) : (
+            <WordFacts word={word} />
+          ))}
       </ScrollView>
     </>
   );

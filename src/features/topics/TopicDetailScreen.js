@@ -1,17 +1,15 @@
-import {useCallback, useMemo} from 'react';
+import {useMemo} from 'react';
 import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 import useHasDrawn from '../../components/hooks/useHasDrawn';
 import Button from '../../components/ui/Button';
 import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
-import WordList from '../../components/words/WordList';
-import WordRow from '../../components/words/WordRow';
 import {planQueryOf} from '../../store/plans';
-import {loadWords} from '../../db/words';
 import {currentCardOf} from '../../store/sessionModes';
 import {useLiveQuery} from '../../store/useLiveQuery';
 import {SIZE} from '../../theme';
 import LiveCard from './LiveCard';
+import TopicWords from './TopicWords';
 import useTopicScope from './useTopicScope';
 
 const TWO_PANES_FROM = 560;
@@ -25,9 +23,8 @@ const TopicDetailScreen = ({navigation, route}) => {
     () => plan.data && currentCardOf(plan.data),
     [plan.data],
   );
-  const loadTopicWords = useCallback(() => loadWords(scope), [scope]);
+  // The card is drawn first, and the list in a later frame.
   const hasCard = useHasDrawn(Boolean(plan.data || plan.error));
-  const words = useLiveQuery(hasCard ? loadTopicWords : null);
   const {width, height} = useWindowDimensions();
   const twoPanes = width >= TWO_PANES_FROM && width > height;
 
@@ -55,42 +52,24 @@ const TopicDetailScreen = ({navigation, route}) => {
         )
       }>
       <View style={styles.panes}>
-        {twoPanes && (
+        {(twoPanes || !hasCard) && (
           <ScrollView
             style={styles.pane}
             contentContainerStyle={styles.cardPane}>
             {liveCard}
           </ScrollView>
         )}
-        <View style={styles.pane}>
-          <WordList
-            words={words.data}
-            reachesOut
-            header={
-              <>
-                {!twoPanes && liveCard}
-                <Button
-                  kind="quiet"
-                  icon="checkmark-done"
-                  label="Words I already know"
-                  testID="known-words"
-                  onPress={() => navigation.navigate('KnownWords', {topicId})}
-                />
-              </>
-            }
-            empty={<QueryFallback {...words} />}
-            renderRow={row => (
-              <WordRow
-                {...row}
-                asked={
-                  !row.query && row.word.id === card?.word.id
-                    ? card.question.prompt
-                    : undefined
-                }
+        {(twoPanes || hasCard) && (
+          <View style={styles.pane}>
+            {hasCard && (
+              <TopicWords
+                scope={scope}
+                card={card}
+                header={!twoPanes && liveCard}
               />
             )}
-          />
-        </View>
+          </View>
+        )}
       </View>
     </Screen>
   );
