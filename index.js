@@ -1,22 +1,13 @@
-import {registerRootComponent} from 'expo';
-import {preventAutoHideAsync} from 'expo-splash-screen';
-import {useEffect, useState} from 'react';
 import {useLaunchStore} from './src/store/launchStore';
-import {loadFonts} from './src/theme/fonts';
 
-preventAutoHideAsync();
+// The database opens on another thread while the interface's code starts up, so it goes first.
 useLaunchStore.getState().launch();
 
-// The interface's code is required only now, so that it starts up while the database
-// opens on another thread.
-const loadingApp = loadFonts().then(() => require('./App').default);
+const startInterface = () => require('./Root');
 
-const Root = () => {
-  const [App, setApp] = useState(null);
-  useEffect(() => {
-    loadingApp.then(loaded => setApp(() => loaded));
-  }, []);
-  return App && <App />;
-};
-
-registerRootComponent(Root);
+// A browser starts that thread only once this script has paused. A phone needs its root at once.
+if (process.env.EXPO_OS === 'web') {
+  setTimeout(startInterface);
+} else {
+  startInterface();
+}

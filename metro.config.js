@@ -5,12 +5,10 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs on WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 
-// In laterScreens.js a feature starts up when it is first used, not when it is imported. Doing so in
-// every file measures no quicker at launch, and leaves that work to the first taps.
-const OTHER_FILES = new Proxy(
-  {},
-  {has: (_, file) => !file.endsWith('laterScreens.js')},
-);
+// In these files a module starts up when it is first used, not when it is imported: each feature
+// in its turn, and the database before React. Elsewhere that only leaves work to the first taps.
+const LAZY_FILES = /laterScreens\.js$|node_modules.expo(-sqlite|-modules-core)?[\\/]/;
+const OTHER_FILES = new Proxy({}, {has: (_, file) => !LAZY_FILES.test(file)});
 config.transformer.getTransformOptions = async () => ({
   transform: {
     experimentalImportSupport: true,
