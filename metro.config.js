@@ -7,7 +7,8 @@ config.resolver.assetExts.push('wasm');
 
 // In these files a module starts up when it is first used, not when it is imported: each feature
 // in its turn, and the database before React. Elsewhere that only leaves work to the first taps.
-const LAZY_FILES = /laterScreens\.js$|node_modules.expo(-sqlite|-modules-core)?[\\/]/;
+const LAZY_FILES =
+  /(laterScreens|safekeeping)\.js$|node_modules.expo(-sqlite|-modules-core)?[\\/]/;
 const OTHER_FILES = new Proxy({}, {has: (_, file) => !LAZY_FILES.test(file)});
 config.transformer.getTransformOptions = async () => ({
   transform: {
@@ -16,10 +17,12 @@ config.transformer.getTransformOptions = async () => ({
   },
 });
 
-// Metro bundles and runs all that a package's index names. The charts need two of victory's shapes.
+// Metro bundles and runs all that a package's index names. The charts need two of victory's shapes,
+// and zod's messages one language.
 const NARROWER = new Map([
   ['victory-bar/es', 'victory-bar/es/bar'],
   ['victory-pie/es', 'victory-pie/es/slice'],
+  ['../locales/index.js', '../locales/en.js'],
   ['victory-core', require.resolve('./src/features/stats/charts/victoryCore')],
 ]);
 config.resolver.resolveRequest = (context, name, platform) =>

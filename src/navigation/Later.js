@@ -2,18 +2,17 @@ import {deferred} from '../components/ui/deferred';
 
 const later = deferred(() => import('./laterScreens'));
 
-/** Starts up the way to the first card now, rather than under the first tap. */
-export const warmUpStudy = async () => {
-  const screens = await later.preload();
-  if (screens) {
+/**
+ * Fetches the rest of the app, and runs its upkeep until the returned function is called.
+ * The way to the first card starts up now, rather than under the first tap.
+ */
+export const startLater = () => {
+  later.preload();
+  const starting = later.whenLoaded.then(screens => {
     setTimeout(() => screens.Study);
     setTimeout(() => screens.Topics);
-  }
-};
-
-/** Runs `watchOverData` from when its code has arrived until the returned function is called. */
-export const watchOverDataLater = () => {
-  const starting = later.whenLoaded.then(screens => screens.watchOverData());
+    return screens.startUpkeep();
+  });
   return () => starting.then(stop => stop());
 };
 

@@ -4,12 +4,11 @@ import DoubleTapShield from '../components/ui/DoubleTapShield';
 import Toast from '../components/ui/Toast';
 import {applyAppearance} from '../services/appearance';
 import {reportCrash, setCrashReporting} from '../services/crashReports';
-import {useLaunchStore} from '../store/launchStore';
 import {useSettingsStore} from '../store/settingsStore';
 import {watchVoice} from '../store/voiceStore';
 import {useColors} from '../theme';
 import CrashScreen from './CrashScreen';
-import {warmUpStudy, watchOverDataLater} from './Later';
+import {startLater} from './Later';
 import Navigation from './Navigation';
 
 /** The app once its database is open: the screens, and the services that follow the settings. */
@@ -22,12 +21,8 @@ const OpenApp = () => {
   useEffect(() => {
     setCrashReporting(monitoringOptIn);
   }, [monitoringOptIn]);
-  useEffect(() => {
-    useLaunchStore.getState().updateContent();
-    warmUpStudy();
-    return watchVoice();
-  }, []);
-  useEffect(watchOverDataLater, []);
+  useEffect(watchVoice, []);
+  useEffect(startLater, []);
 
   return (
     <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash}>

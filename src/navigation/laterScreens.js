@@ -22,7 +22,7 @@ export {
 } from '../features/search';
 export {SettingsScreen as Settings} from '../features/settings';
 export {StatsScreen as Stats} from '../features/stats';
-export {ReviewReadAhead, StudyScreen as Study} from '../features/study';
+export {StudyScreen as Study} from '../features/study';
 export {
   KnownWordsScreen as KnownWords,
   TopicDetailScreen as TopicDetail,
@@ -32,4 +32,5 @@ export {WordDetailScreen as WordDetail} from '../features/word-detail';
 
 // These have no route. They are here because Metro moves what two such files share into the launch bundle.
 export {RecoveryScreen as Recovery} from '../features/recovery';
-export {watchOverData} from '../store/safekeeping';
+export {ReviewReadAhead} from '../features/study';
+export {startUpkeep} from '../store/upkeep';

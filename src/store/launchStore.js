@@ -1,9 +1,6 @@
 import {create} from 'zustand';
-import {CONTENT_VERSION} from '../content';
 import {onFailure, openDatabase} from '../db/connection';
-import {storeContent} from '../db/content';
 import {causeOf, isRecoverable} from '../domain/failures';
-import {keepAppOffline} from '../services/offline';
 import {
   isHeldByAnotherTab,
   keepStorage,
@@ -40,12 +37,6 @@ const open = async onUpgrade => {
   keepStorage();
 };
 
-const syncContent = async now => {
-  if (useSettingsStore.getState().contentVersion !== CONTENT_VERSION) {
-    await storeContent(now);
-  }
-};
-
 export const useLaunchStore = create(set => ({
   ready: false,
   /** Whether stored data is being brought up to this release's format. */
@@ -65,15 +56,6 @@ export const useLaunchStore = create(set => ({
     await loadFirstScreen();
     set({problem: null});
   },
-
-  /**
-   * The built-in words can wait until Home shows. Later reads queue behind them, and the
-   * offline copy of the app takes only the room that they leave.
-   */
-  updateContent: () =>
-    syncContent(Date.now()).then(keepAppOffline, error =>
-      set({problem: causeOf(error)}),
-    ),
 }));
 
 onFailure(error => {
