@@ -8,7 +8,7 @@ config.resolver.assetExts.push('wasm');
 // In these files a module starts up when it is first used, not when it is imported: each feature
 // in its turn, and the database before React. Elsewhere that only leaves work to the first taps.
 const LAZY_FILES =
-  /(laterScreens|safekeeping)\.js$|node_modules.expo(-sqlite|-modules-core)?[\\/]/;
+  /(laterScreens|safekeeping)\.js$|node_modules.(expo(-sqlite|-modules-core)?|react-native-web.dist.exports.render)[\\/]/;
 const OTHER_FILES = new Proxy({}, {has: (_, file) => !LAZY_FILES.test(file)});
 config.transformer.getTransformOptions = async () => ({
   transform: {
