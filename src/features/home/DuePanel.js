@@ -55,6 +55,6 @@ const DuePanel = ({counts, allowance, now}) => {
   );
 };
 
-const styles = StyleSheet.create({count: {paddingLeft: 4}});
+const styles = StyleSheet.create({count: {flexShrink: 0, paddingLeft: 4}});
 
 export default DuePanel;
