@@ -84,7 +84,9 @@ test('acceptance 8: Excel import with semicolons and accents', async ({
     buffer: XLSX.write(book, {type: 'buffer', bookType: 'xlsx'}),
   });
   await app.tap('import-confirm', 'word-row');
-  await expect(app.see('word-term')).toHaveText('caffè');
+  await expect(app.see('word-term')).toHaveText('il caffè');
+  await app.tap('edit-word');
+  await expect(app.see('field-term')).toHaveValue('caffè');
 });
 
 test('acceptance 9: catalog', async ({app}) => {

@@ -72,3 +72,13 @@ test('a swiped word stays in view, its Delete opens no other, and it can be brou
   await app.tap('toast-undo');
   await expect(app.see('word-row')).toContainText('città 0');
 });
+
+test('the second tap does not land on the next screen', async ({app, page}) => {
+  // Once the words are stored, the card is drawn before the second tap.
+  await app.tap('tab-topics');
+  await expect(app.see('topic-food')).toBeVisible();
+  await app.tap('tab-home');
+  await doubleTap(page, app.see('quick-food'));
+  await expect(app.see('card-term')).toHaveText('il pane');
+  await expect(app.see('card-translation')).toBeHidden();
+});

@@ -1,5 +1,6 @@
 const {wordsCsv} = require('./support/files');
 const {expect, test} = require('./support/test');
+const {addSpeech} = require('./support/voice');
 
 const dragBy = async (page, target, distance) => {
   const {x, y, width, height} = await target.boundingBox();
@@ -9,15 +10,7 @@ const dragBy = async (page, target, distance) => {
 };
 
 test('the keyboard flips, rates, undoes and replays', async ({app, page}) => {
-  await page.addInitScript(() => {
-    window.voices = [];
-    window.spoken = [];
-    window.SpeechSynthesisUtterance = class {};
-    Object.assign(speechSynthesis, {
-      getVoices: () => window.voices,
-      speak: ({text}) => window.spoken.push(text),
-    });
-  });
+  await addSpeech(page, []);
   await app.launch();
   await app.tap('quick-food', 'card-star');
   await expect(app.see('card-speak')).toBeHidden();
@@ -141,31 +134,6 @@ test('a word is swiped out of a list and brought back, and a covered list draws 
   await expect(word).toBeInViewport({ratio: 1});
   await app.tap('study-list', 'show-answer');
   expect(await page.getByTestId('word-row').count()).toBeLessThan(40);
-});
-
-test('the second tap of a double tap does not land on the next screen', async ({
-  app,
-  page,
-}) => {
-  await app.launch();
-  const {x, y} = await app.see('quick-food').boundingBox();
-  const spot = [x + 40, y + 40];
-  // In each frame with the card drawn, notes whether a tap on the same spot would reach it.
-  await page.evaluate(point => {
-    window.reaches = [];
-    const sample = () => {
-      const card = document.querySelector('[data-testid=card]');
-      if (card) {
-        window.reaches.push(card.contains(document.elementFromPoint(...point)));
-      }
-      requestAnimationFrame(sample);
-    };
-    sample();
-  }, spot);
-  await page.touchscreen.tap(...spot);
-  await expect
-    .poll(() => page.evaluate(() => [...new Set(window.reaches)]))
-    .toEqual([false, true]);
 });
 
 test('Space presses a control that was reached with Tab', async ({

@@ -22,7 +22,7 @@ const Headword = ({text, stress, marks, variant = 'headword', ...props}) => {
     room / longestWord,
     (room * 1.8) / text.length,
   );
-  const fontSize = Math.max(TYPE.subhead.fontSize, Math.floor(fitting));
+  const fontSize = Math.max(TYPE.body.fontSize, Math.floor(fitting));
   return (
     <AppText bold center style={[styles.text, {fontSize}]} {...props}>
       <Letters text={text} stress={stress} marks={marks} />

@@ -5,9 +5,18 @@ import Header from './Header';
 
 /**
  * A page clear of notches, bars and the keyboard. Its children scroll unless `fixed`,
- * and `footer` stays within a thumb's reach.
+ * and `footer` stays within a thumb's reach. With `textOnly`, a keyboard can reach the scrolling.
  */
-const Screen = ({title, tab, actions, wide, fixed, footer, children}) => {
+const Screen = ({
+  title,
+  tab,
+  actions,
+  wide,
+  fixed,
+  textOnly,
+  footer,
+  children,
+}) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const safeArea = {
@@ -31,6 +40,7 @@ const Screen = ({title, tab, actions, wide, fixed, footer, children}) => {
           <View style={[column, styles.fill]}>{children}</View>
         ) : (
           <ScrollView
+            tabIndex={textOnly ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content]}>
             {children}

@@ -15,6 +15,7 @@ const CatalogListScreen = ({route}) => {
   return entry ? (
     <Screen
       title={entry.title}
+      textOnly
       footer={lists.data && <AddButton entry={entry} lists={lists.data} />}>
       <Panel title={describeList({...entry, count: entry.words.length})}>
         {entry.words.map(({term, translation}) => (

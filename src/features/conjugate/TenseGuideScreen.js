@@ -36,7 +36,7 @@ const TenseGuideScreen = ({route}) => {
   const tense = TENSES.find(({name}) => name === route.params.tense);
   const guide = GUIDES[tense?.name];
   return (
-    <Screen title={tense?.title ?? 'Tense'}>
+    <Screen textOnly title={tense?.title ?? 'Tense'}>
       {guide ? (
         <>
           <Panel title="When it is used" testID="tense-use">

@@ -9,6 +9,9 @@ import Row from '../../components/ui/Row';
 import {describeChoice, describePlan} from '../../domain/descriptions';
 import {peekQuery} from '../../store/queries';
 
+// Under this height, Start comes straight after the card so as to be in view.
+const LOW_UNDER = 360;
+
 /** The session's first card. A tap flips it and carries on in Study. */
 const LiveCard = ({plan, card, loadLatest}) => {
   const {height} = useWindowDimensions();
@@ -19,6 +22,12 @@ const LiveCard = ({plan, card, loadLatest}) => {
   const open = flipped =>
     startStudy(session.scope, {plan: peekQuery(loadLatest)?.data, flipped});
   const handleFlip = () => open(true);
+  const isLow = height < LOW_UNDER;
+  const caption = (
+    <AppText variant="caption" tone="muted" center testID="plan">
+      {describePlan(plan)}
+    </AppText>
+  );
   return (
     <View style={styles.live}>
       <CardSurface
@@ -27,9 +36,7 @@ const LiveCard = ({plan, card, loadLatest}) => {
         onPress={handleFlip}>
         <CardFront card={card} onPress={handleFlip} />
       </CardSurface>
-      <AppText variant="caption" tone="muted" center testID="plan">
-        {describePlan(plan)}
-      </AppText>
+      {!isLow && caption}
       <Row wrap gap={10}>
         <Button
           label={rest ? 'Start practice' : startLabel}
@@ -47,6 +54,7 @@ const LiveCard = ({plan, card, loadLatest}) => {
           />
         )}
       </Row>
+      {isLow && caption}
       {!rest && session.savedSteps === 0 && (
         <AppText variant="caption" tone="muted" center>
           {describeChoice('Start')}

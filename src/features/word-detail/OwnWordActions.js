@@ -28,6 +28,7 @@ const OwnWordActions = ({word}) => {
         testID="edit-word"
         onPress={() =>
           navigation.navigate('WordForm', {
+            listId: word.listId,
             wordId: word.id,
           })
         }
