@@ -50,3 +50,45 @@ test('on a tablet, Home and Stats have two columns', async ({app, page}) => {
   await app.tap('leave', 'tab-stats');
   expect(await leftOf('stats-A1')).toBeGreaterThan(590);
 });
+
+test('with the day’s new words used up, Home says so and a topic leads to the limit', async ({
+  app,
+  page,
+}) => {
+  await app.launchWith('UPDATE settings SET daily_new_limit = 5');
+  await app.tap('quick-food');
+  await app.rate('good', 'good');
+  await app.tap('leave', 'continue-session');
+  await app.rate('good', 'good', 'good');
+  await app.tap('done');
+  await expect(page.getByText('Today’s new words are done')).toBeVisible();
+  await app.tap('tab-topics', 'topic-food', 'change-limit');
+  await expect(app.see('dailyNewLimit-more')).toBeVisible();
+});
+
+test('an own word is reset and deleted, and its list renamed and deleted', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await app.openAddWord('Book');
+  await app.see('field-term').fill('sgorbio');
+  await app.see('field-translation').fill('scrawl');
+  await app.tap('save-word');
+  await expect(app.see('field-term')).toHaveValue('');
+  await app.tap(
+    'back',
+    'word-row',
+    'mark-mastered',
+    'reset-word',
+    'dialog-confirm',
+  );
+  await expect(app.see('word-status')).toHaveText('New');
+  await app.tap('delete-word', 'dialog-confirm', 'rename-list');
+  await app.see('field-name').fill('Course');
+  await app.tap('save-list');
+  await expect(page.getByRole('heading', {name: 'No words yet'})).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Course'})).toBeVisible();
+  await app.tap('delete-list', 'dialog-confirm');
+  await expect(page.getByText('No lists yet')).toBeVisible();
+});
