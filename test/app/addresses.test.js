@@ -12,7 +12,7 @@ const params = {
 };
 
 const routes = Object.keys(screens).filter(
-  name => !['Recovery', 'watchOverData'].includes(name),
+  name => !['Recovery', 'ReviewReadAhead', 'startUpkeep'].includes(name),
 );
 
 test.each(routes)('%s is found at its own address', name => {

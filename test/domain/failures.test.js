@@ -8,7 +8,7 @@ test.each([
   ['Error code 11: database disk image is malformed', 'damaged'],
   ['navigator.storage not available (context is not secure)', 'blocked'],
   ['Requiring unknown module "812".', 'download'],
-  ['Error code 1: malformed JSON', 'unknown'],
+  ['Error code 1: malformed JSON', 'damaged'],
   ['Error code 10: disk I/O error', 'refused'],
   ['Error code 19: UNIQUE constraint failed: word.id', 'unknown'],
   ['Aborted(OOM)', 'unknown'],
