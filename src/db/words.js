@@ -42,7 +42,10 @@ export const DETAILS = `coalesce(w.details, (
 export const WORD = `json_array(w.id, w.term, w.translation, w.level, p.status,
   w.id IN (SELECT word_id FROM favorite), json(${DETAILS}))`;
 
-/** Gives a stored word the shape that it has in the content files. */
+/**
+ * Gives a stored word the shape that it has in the content files. An own word's `term` may be
+ * its twin's, and `storedTerm` is what the learner wrote.
+ */
 export const wordOf = ([
   id,
   term,

@@ -15,6 +15,7 @@ import {
   textOf,
   type,
 } from '../support/app';
+import {sharedBytes} from '../support/backups';
 import {cannedSuggester} from '../support/cannedSuggester';
 import {disk} from '../support/sqlite';
 
@@ -103,6 +104,27 @@ test('a swipe offers Delete, which can be undone with the word’s star and hist
   await tap('toast-undo');
   expect(stored()).toEqual(before);
   expect(screen.getAllByTestId('word-row')).toHaveLength(2);
+});
+
+test('a word that matches a built-in one is exported, compared and deleted as it was written', async () => {
+  await createList('Mine', [
+    ['un caffè', 'coffee'],
+    ['Il pane', 'bread'],
+  ]);
+  await tap('back', 'export-list');
+  expect(Buffer.from(await sharedBytes()).toString()).toContain(
+    '"un caffè","coffee"\r\n"Il pane","bread"',
+  );
+  await tap('word-row', 'add-to-list', 'choose-list');
+  expect(textOf('toast')).toBe('Already in Mine');
+  await tap('delete-word');
+  expect(screen.getByText(/“un caffè” and its progress/)).toBeVisible();
+  await tap('dialog-cancel', 'back');
+  act(() =>
+    screen.UNSAFE_getAllByType(Swipeable)[0].props.onSwipeableOpenStartDrag(),
+  );
+  await tap('swipe-delete');
+  expect(textOf('toast')).toBe('Deleted “un caffè”');
 });
 
 test('a built-in word can be reset, keeping its star and activity, but not edited or deleted', async () => {

@@ -6,11 +6,17 @@ import {listScope} from '../../domain/scopes';
 import {shareFile} from '../../services/files/shareFile';
 import {tryToSave} from '../../store/toastStore';
 
+const loadAsWritten = async list =>
+  (await loadWords(listScope(list))).map(({storedTerm, translation}) => ({
+    term: storedTerm,
+    translation,
+  }));
+
 const exportList = async list =>
   shareFile({
     name: `${list.name}.csv`,
     mimeType: 'text/csv',
-    bytes: csvOf(await loadWords(listScope(list))),
+    bytes: csvOf(await loadAsWritten(list)),
   });
 
 const ExportButton = ({list}) => {

@@ -23,10 +23,10 @@ const loadListWithWords = async id => {
   return list && {list, words: await loadWords(listScope(list))};
 };
 
-const deleteWithUndo = ({id, term}) =>
+const deleteWithUndo = ({id, storedTerm}) =>
   tryToSave(
     deleteWord(id, Date.now()).then(undo =>
-      showToast(`Deleted “${term}”`, undo),
+      showToast(`Deleted “${storedTerm}”`, undo),
     ),
   );
 

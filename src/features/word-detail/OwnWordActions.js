@@ -12,7 +12,7 @@ const OwnWordActions = ({word}) => {
   const handleDelete = () =>
     confirm({
       title: 'Delete this word?',
-      message: `“${word.term}” and its progress will be gone for good.`,
+      message: `“${word.storedTerm}” and its progress will be gone for good.`,
       action: 'Delete',
       onConfirm: async () => {
         if (await tryToSave(deleteWord(word.id, Date.now()))) {

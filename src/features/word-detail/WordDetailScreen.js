@@ -17,7 +17,8 @@ import WordCard from './WordCard';
 const copyTo = async (list, word) => {
   const term = frontOf(word);
   const taken = await loadTermKeys(list.id);
-  if ([term, word.term].some(text => taken.has(termKey(text)))) {
+  const spellings = [term, word.term, word.storedTerm];
+  if (spellings.some(text => taken.has(termKey(text)))) {
     return showToast(`Already in ${list.name}`);
   }
   const copy = {term, translation: word.translation};
