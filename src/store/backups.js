@@ -86,8 +86,9 @@ const writeKeeping = async (occasion, change, onProgress) => {
     await removeSnapshots(kept);
     throw error;
   }
-  // Only now, since the oldest may be the one that is being restored.
-  await pruneSnapshots();
+  // Only now, since the oldest may be the one that is being restored. The change stands
+  // whatever becomes of this, and the next snapshot prunes again.
+  await pruneSnapshots().catch(() => {});
 };
 
 export const resetAllProgress = onProgress =>

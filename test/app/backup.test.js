@@ -77,6 +77,28 @@ test('what a reset cleared and what a restore replaced can be brought back', asy
   expect(snapshotsNamed(/Before a/)).toHaveLength(2);
 });
 
+test('a restore stands, settings and all, when an old snapshot cannot be deleted', async () => {
+  await launchAndRate('good');
+  await tap('tab-settings', 'theme-dark');
+  const file = await saveBackup();
+  for (let restores = 0; restores < 2; restores++) {
+    await chooseBackup(file);
+    await tap('dialog-confirm');
+  }
+  await tap('theme-light');
+  await chooseBackup(file);
+  const deleting = jest
+    .spyOn(File.prototype, 'delete')
+    .mockImplementation(() => {
+      throw new Error('Unable to delete file');
+    });
+  await tap('dialog-confirm');
+  expect(deleting).toHaveBeenCalled();
+  expect(shows('backup-error')).toBe(false);
+  expect(screen.getByTestId('theme-dark')).toBeChecked();
+  expect(snapshotsNamed('Before a restore')).toHaveLength(2);
+});
+
 test('a restore never turns crash reports on', async () => {
   await launchAndRate('good');
   disk.db.exec('UPDATE settings SET monitoring_opt_in = 1');
