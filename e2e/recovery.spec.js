@@ -164,6 +164,18 @@ test('a damaged file can be saved, tried again, and replaced by a backup or by n
   await expectToStudyOn(app, 0);
 });
 
+test('starting afresh at a session’s address opens that session', async ({
+  app,
+  page,
+}) => {
+  await studyUntilSnapshot(app);
+  await deletePool(page, app.origin);
+  await page.goto(`${app.origin}/#/study/food`);
+  await app.tap('start-afresh', 'dialog-confirm');
+  await expect(app.see('session-progress')).toHaveText('0/20');
+  await expect(app.see('card')).toContainText('New');
+});
+
 test('an earlier snapshot can be chosen', async ({app, page}) => {
   await studyUntilSnapshot(app);
   await app.tap('reset-all', 'dialog-confirm');

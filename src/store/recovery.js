@@ -1,5 +1,6 @@
 // The ways out of a database that is `damaged`, has `lost` saves, or was `cleared` while open.
 import {DATABASE_NAME, read, renewDatabase} from '../db/connection';
+import {storeContent} from '../db/content';
 import {selectSaves} from '../db/saves';
 import {MINUTE} from '../domain/days';
 import {readDatabaseFiles} from '../services/backups/databaseFiles';
@@ -33,7 +34,7 @@ export const loadRemains = async problem => {
   return {snapshots, holdings, isBehind, isRescuing};
 };
 
-/** Goes on to Home, with `backup` restored if one is given. A damaged database is deleted first. */
+/** Goes on to the app, with `backup` restored if one is given. A damaged database is deleted first. */
 export const recover = async (problem, backup, onProgress) => {
   if (problem === 'damaged') {
     await renewDatabase();
@@ -41,6 +42,9 @@ export const recover = async (problem, backup, onProgress) => {
   if (backup) {
     await restore(backup, onProgress);
     showToast('Your words are restored');
+  } else {
+    // A browser returns to its address at once, which may be a session that needs the words.
+    await storeContent(Date.now());
   }
   await recordSave(await loadWitnessed());
   useLaunchStore.setState({wasInUse: false});
