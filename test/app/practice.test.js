@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {
   NOW,
   chooseFile,
+  createList,
   launch,
   launchWithProgress,
   rate,
@@ -76,6 +77,18 @@ test('favourites can be practised from English, and a verb by its forms', async 
     loro: 'sono',
   };
   expect([verb, textOf('card-translation')]).toEqual(['essere', forms[person]]);
+});
+
+test('the summary lists a missed form whose word has since stopped being a verb', async () => {
+  await launch();
+  await createList('Mine', [['parlare', 'to speak']]);
+  await tap('back', 'practise', 'mode-forms');
+  await rate('again');
+  await tap('card', 'card-details', 'edit-word');
+  await type('field-term', 'parlantina');
+  await tap('save-word', 'back');
+  await rate('good');
+  expect(textOf('summary')).toContain('parlantinato speak');
 });
 
 test('the words just missed can be practised from the summary', async () => {

@@ -8,19 +8,21 @@ import {KINDS} from '.';
  * and `hint` go with the prompt. `spokenFirst` may be said before the flip, and `spoken` after it.
  * `typed` names the rules for a typed answer, where one is taken. A card that asks one of a
  * table's `rows` has its `slot`, chosen by `turn`: {slot} for that one, or {count} for the next.
+ * A kind that the word has lost, by a correction, is asked as recall.
  */
-export const questionOf = (word, kind, turn) =>
-  KINDS[kind].ask(word, grammar, turn);
+export const questionOf = (word, kind, turn) => {
+  const asked = KINDS[kind].appliesTo(word, grammar) ? kind : 'recall';
+  return KINDS[asked].ask(word, grammar, turn);
+};
 
-/** A card ready to show. A kind that the word has lost, by a correction, is asked as recall. */
+/** A card ready to show. */
 export const cardOf = (word, kind, turn) => {
   const progress = word.schedules[kind] ?? NEW_PROGRESS;
-  const asked = KINDS[kind].appliesTo(word, grammar) ? kind : 'recall';
   return {
     word,
     kind,
     progress,
-    question: questionOf(word, asked, {
+    question: questionOf(word, kind, {
       slot: progress.missedSlot,
       count: progress.reviewCount,
       ...turn,

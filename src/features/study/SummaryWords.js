@@ -6,11 +6,10 @@ import {frontOf} from '../../domain/words';
 import {LISTED} from './loadEnding';
 
 const lineOf = (word, {kind, slot}) => {
-  if (!slot) {
-    return {title: frontOf(word), detail: word.translation};
-  }
-  const {answer, person, label} = questionOf(word, kind, {slot});
-  return {title: answer.text, detail: [word.term, person, label].join(' · ')};
+  const {answer, person, label} = slot ? questionOf(word, kind, {slot}) : {};
+  return person
+    ? {title: answer.text, detail: [word.term, person, label].join(' · ')}
+    : {title: frontOf(word), detail: word.translation};
 };
 
 /** The cards of `answers`, whose `words` have been read. */
