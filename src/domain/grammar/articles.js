@@ -20,3 +20,6 @@ export const splitArticle = phrase => {
   const [, whole, elided, text] = LEADING_ARTICLE.exec(phrase) ?? [];
   return text ? {text, agreement: AGREEMENT[whole ?? elided]} : null;
 };
+
+export const withFeminineArticle = noun =>
+  /^[aeiou]/.test(noun) ? `l'${noun}` : `la ${noun}`;

@@ -1,5 +1,5 @@
 // The server and the scripts load this folder with plain Node, so its imports carry their extension.
-export {splitArticle} from './articles.js';
+export {splitArticle, withFeminineArticle} from './articles.js';
 export {deckOf} from './decks.js';
 export {findInExample} from './examples.js';
 export {formsOf} from './forms.js';

@@ -1,3 +1,4 @@
+import {withFeminineArticle} from './articles.js';
 import {markedTermOf} from './parts.js';
 import {pluralsOf} from './plurals.js';
 import {WORDS, listedStress, markIn, marksOf} from './stress.js';
@@ -37,9 +38,6 @@ export const stressIn = (word, text) => {
     );
   });
 };
-
-const withFeminineArticle = noun =>
-  /^[aeiou]/.test(noun) ? `l'${noun}` : `la ${noun}`;
 
 /** The small table of a word that is not a verb, as `[{label, form, stress}]`. A noun's forms have their articles. */
 export const inflectionsOf = word => {

@@ -1,9 +1,9 @@
 // Judges the Italian typed for a word's English.
+import {splitArticle, withFeminineArticle} from '../grammar';
 import {frontOf} from '../words';
 import {describeAccent, findSpelt, findUnaccented, tidy} from './spelling';
 
-const ARTICLE =
-  /^(?:(il|lo|la|i|gli|le|un[oa]?|dei|degli|delle) |(l'|un'))(.+)$/;
+const PARTITIVE = /^(dei|degli|delle) /;
 
 const INDEFINITE = {
   il: ['un'],
@@ -18,14 +18,16 @@ const INDEFINITE = {
 // Where the English names a man, the feminine is another word.
 const MALE = /\b(boyfriend|(grand)?father|brother|god|widower)\b/;
 
-const splitArticle = text => {
-  const [, whole, elided, noun] = tidy(text).match(ARTICLE) ?? [];
-  return noun ? {article: whole ?? elided, term: noun} : {term: tidy(text)};
+/** Typed text as {article, term}. The article is empty where none leads. */
+const articleAndTerm = text => {
+  const phrase = tidy(text);
+  const term = splitArticle(phrase)?.text ?? phrase.replace(PARTITIVE, '');
+  return {article: phrase.slice(0, -term.length).trim(), term};
 };
 
 /** A noun as it may be typed: with its own article, or with the matching indefinite one. */
 const withEitherArticle = (text, gender = 'unknown') => {
-  const {article, term} = splitArticle(text);
+  const {article, term} = articleAndTerm(text);
   const others = INDEFINITE[article]?.[gender] ?? INDEFINITE[article] ?? [];
   return [text, ...others.map(other => frontOf({article: other, term}))];
 };
@@ -45,8 +47,9 @@ const feminineOf = ({feminine, article, translation}) => {
   if (!feminine || MALE.test(translation)) {
     return [];
   }
-  const front = /^[aeiou]/.test(feminine) ? `l'${feminine}` : `la ${feminine}`;
-  return article ? withEitherArticle(front, 'f') : [feminine];
+  return article
+    ? withEitherArticle(withFeminineArticle(feminine), 'f')
+    : [feminine];
 };
 
 /** The word's `own` spellings, and the `others` that are just as right. */
@@ -69,9 +72,9 @@ const answersOf = word => {
 export const judgeWord = (typed, {word}) => {
   const {own, others} = answersOf(word);
   const all = [...own, ...others];
-  const {article, term} = splitArticle(typed);
+  const {article, term} = articleAndTerm(typed);
   // Nothing says which article an own word without one takes.
-  const takesAnyArticle = !word.pos && !splitArticle(word.term).article;
+  const takesAnyArticle = !word.pos && !articleAndTerm(word.term).article;
 
   if (findSpelt(own, typed) || (takesAnyArticle && findSpelt(own, term))) {
     return {grade: 'right'};
@@ -82,7 +85,7 @@ export const judgeWord = (typed, {word}) => {
   const unaccented = findUnaccented(all, typed);
   if (
     unaccented &&
-    !(article && splitArticle(unaccented).article !== article)
+    !(article && articleAndTerm(unaccented).article !== article)
   ) {
     return {
       grade: 'almost',
@@ -92,11 +95,11 @@ export const judgeWord = (typed, {word}) => {
   }
   const nouns = word.article || !word.pos ? all : [];
   const sameNoun = nouns.find(answer => {
-    const noun = splitArticle(answer);
+    const noun = articleAndTerm(answer);
     return noun.article && findUnaccented([noun.term], term);
   });
   if (sameNoun) {
-    const noun = splitArticle(sameNoun);
+    const noun = articleAndTerm(sameNoun);
     const accent = findSpelt([noun.term], term)
       ? ''
       : `, and ${describeAccent(noun.term, term)}`;
