@@ -1,6 +1,5 @@
 // The ways out of a database that is `damaged`, has `lost` saves, or was `cleared` while open.
 import {DATABASE_NAME, read, renewDatabase} from '../db/connection';
-import {storeContent} from '../db/content';
 import {selectSaves} from '../db/saves';
 import {MINUTE} from '../domain/days';
 import {readDatabaseFiles} from '../services/backups/databaseFiles';
@@ -15,7 +14,9 @@ import {restartAtHome} from '../services/storageAccess';
 import {loadHoldings, makeBackup, restore} from './backups';
 import {useLaunchStore} from './launchStore';
 import {loadWitnessed, recordSave, witness} from './saves';
+import {useSettingsStore} from './settingsStore';
 import {showToast} from './toastStore';
+import {syncContent} from './upkeep';
 
 /**
  * The `snapshots`, and what is left: its `holdings`, null if nothing, and whether it `isBehind`
@@ -44,7 +45,8 @@ export const recover = async (problem, backup, onProgress) => {
     showToast('Your words are restored');
   } else {
     // A browser returns to its address at once, which may be a session that needs the words.
-    await storeContent(Date.now());
+    await useSettingsStore.getState().load();
+    await syncContent();
   }
   await recordSave(await loadWitnessed());
   useLaunchStore.setState({wasInUse: false});

@@ -7,7 +7,8 @@ import {useLaunchStore} from './launchStore';
 import {watchOverData} from './safekeeping';
 import {useSettingsStore} from './settingsStore';
 
-const syncContent = async () => {
+/** Stores the built-in words, unless the loaded settings say that they are up to date. */
+export const syncContent = async () => {
   if (useSettingsStore.getState().contentVersion !== CONTENT_VERSION) {
     await storeContent(Date.now());
   }
