@@ -86,6 +86,15 @@ describe('words I already know', () => {
     expect(known()).toEqual([]);
     expect(textOf('plan')).toBe('This session: 20 new');
   });
+
+  test('their Undo does not follow the learner into Study, over the ratings', async () => {
+    await launch();
+    await tap('tab-topics', 'topic-food', 'known-words', 'known-row');
+    await tap('known-confirm');
+    expect(shows('toast-undo')).toBe(true);
+    await tap('start');
+    expect([shows('card'), shows('toast-undo')]).toEqual([true, false]);
+  });
 });
 
 describe('own words', () => {

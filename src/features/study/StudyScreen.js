@@ -8,6 +8,7 @@ import {keepForReload, takeKept} from '../../services/reloads';
 import {loadRoutePlan, planQueryOf, withWord} from '../../store/plans';
 import {peekQuery} from '../../store/queries';
 import {SessionContext, createSessionStore} from '../../store/sessionStore';
+import {useToastStore} from '../../store/toastStore';
 import Session from './Session';
 
 const opened = ({plan, flipped}) =>
@@ -47,6 +48,8 @@ const StudyScreen = ({route}) => {
         .then(setState, failure => setState({error: failure}));
     }
   }, [isLoading, route]);
+  // A toast from the screen before would lie over the ratings, its Undo under the thumb.
+  useEffect(() => useToastStore.getState().hide(), []);
   useEffect(() => store?.getState().watch(), [store]);
   useEffect(() => store && keepRound(route.key, store), [route.key, store]);
 
