@@ -112,6 +112,12 @@ test('the verdict points to a rating, and marks the letters that differ', () => 
   expect(judge('  ', nonno, 'recall')).toBeNull();
 });
 
+test('another word altogether has no letters marked, and a slip in a short one has', () => {
+  const marksOf = (typed, front) => judge(typed, named(front), 'recall').marks;
+  expect(marksOf('parlare', 'essere')).toEqual({typed: [], answer: []});
+  expect(marksOf('è', 'e')).toEqual({typed: [0], answer: [0]});
+});
+
 test('every word’s own Italian, and all that it lists as also right, is right', () => {
   const refused = words.flatMap(word =>
     [frontOf(word), ...(word.also ?? [])].filter(

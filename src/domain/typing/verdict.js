@@ -11,9 +11,12 @@ const GRADES = {
   wrong: {title: 'Not quite', rating: 'again'},
 };
 
+// So many wrong letters can be a slip even in the shortest word.
+const SLIP = 2;
+
 const comparable = text => text.toLowerCase().replace(/[’‘]/g, "'");
 
-/** The indexes of the letters that differ, in `typed` and in `answer`. */
+/** The indexes of the letters that differ, in `typed` and in `answer`. None where most of both do. */
 const differences = (typed, answer) => {
   const marks = {typed: [], answer: []};
   const at = {typed: 0, answer: 0};
@@ -30,7 +33,10 @@ const differences = (typed, answer) => {
     }
     at[side] += text.length;
   });
-  return marks;
+  const isUnlike =
+    marks.answer.length > Math.max(SLIP, answer.length / 2) &&
+    marks.typed.length > Math.max(SLIP, typed.length / 2);
+  return isUnlike ? {typed: [], answer: []} : marks;
 };
 
 /**

@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
   verdict: {
     alignSelf: 'center',
     maxWidth: '100%',
+    marginBottom: 6,
     paddingHorizontal: 14,
     paddingVertical: 4,
     borderRadius: RADIUS.button,
