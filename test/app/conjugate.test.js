@@ -66,6 +66,15 @@ test('a tense starts with one tap, and the person that was missed is in tomorrow
   expect(await reviewParlare(4)).not.toBe(person);
 });
 
+test('a tense card shows its tense’s level, and opens its verb at that tense', async () => {
+  await launch();
+  await openTenses();
+  await tap('tense-congiuntivo');
+  expect(textOf('card')).toContain('B1');
+  await tap('card', 'card-details');
+  expect(textOf('about-tense')).toContain('About the congiuntivo');
+});
+
 test('a paused tense leaves the reviews and keeps its schedule', async () => {
   await launch();
   await openTenses();

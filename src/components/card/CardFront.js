@@ -21,7 +21,7 @@ const CardFront = ({
         <CardTools word={word} spoken={spokenFirst} actions={actions}>
           {badge && <Bubble label={badge} />}
           <AppText variant="caption" tone="muted" bold>
-            {word.level}
+            {question.level ?? word.level}
           </AppText>
         </CardTools>
       )}

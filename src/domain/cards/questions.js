@@ -5,7 +5,8 @@ import {KINDS} from '.';
 
 /**
  * What a card asks and answers. `prompt` and `answer` are {text, lang, stress}; `label`, `person`
- * and `hint` go with the prompt. `spokenFirst` may be said before the flip, and `spoken` after it.
+ * and `hint` go with the prompt, as does a `level` that is not the word's.
+ * `spokenFirst` may be said before the flip, and `spoken` after it.
  * `typed` names the rules for a typed answer, where one is taken. A card that asks one of a
  * table's `rows` has its `slot`, chosen by `turn`: {slot} for that one, or {count} for the next.
  * A kind that the word has lost, by a correction, is asked as recall.

@@ -10,7 +10,7 @@ const rowToAsk = (rows, seed, {slot, count}) => {
 };
 
 /** `andare`, noi, futuro, for `andremo`. */
-export const tenseKind = ({name, title}) => ({
+export const tenseKind = ({name, title, level}) => ({
   name,
   title,
   isTense: true,
@@ -24,6 +24,7 @@ export const tenseKind = ({name, title}) => ({
     const row = rowToAsk(rows, word.id + name, turn);
     return {
       label: title,
+      level,
       prompt: italianOf(word, grammar),
       person: row.label,
       hint: word.translation,

@@ -19,14 +19,19 @@ const showScrollBar = view => {
   view?.flashScrollIndicators();
 };
 
-const DetailsButton = ({word}) => {
+const DetailsButton = ({word, tense}) => {
   const navigation = useNavigation();
   return (
     <IconButton
       icon="information-circle-outline"
       label="Open the word"
       testID="card-details"
-      onPress={() => navigation.navigate('WordDetail', {wordId: word.id})}
+      onPress={() =>
+        navigation.navigate('WordDetail', {
+          wordId: word.id,
+          ...(tense && {tense}),
+        })
+      }
     />
   );
 };
@@ -52,7 +57,7 @@ const CardBack = ({card: {word, question}, verdict, compact}) => {
           actions={
             <>
               <GuideButton tense={question.tense} />
-              <DetailsButton word={word} />
+              <DetailsButton word={word} tense={question.tense} />
             </>
           }>
           {!rows && (

@@ -6,8 +6,8 @@ import FormTable from '../../components/words/FormTable';
 import TenseChoices from '../../components/words/TenseChoices';
 import {TENSES, tablesOf} from '../../domain/grammar';
 
-/** A verb's tenses, one at a time. */
-const TensePanel = ({verb}) => {
+/** A verb's tenses, one at a time, opening at `first` if it has that one. */
+const TensePanel = ({verb, first}) => {
   const navigation = useNavigation();
   const tenses = useMemo(
     () =>
@@ -17,7 +17,7 @@ const TensePanel = ({verb}) => {
       })).filter(({tables}) => tables.length > 0),
     [verb],
   );
-  const [chosen, setChosen] = useState(null);
+  const [chosen, setChosen] = useState(first);
   const {name, title, tables} =
     tenses.find(tense => tense.name === chosen) ?? tenses[0];
   return (

@@ -27,7 +27,7 @@ const copyTo = async (list, word) => {
 };
 
 const WordDetailScreen = ({route}) => {
-  const {wordId} = route.params;
+  const {wordId, tense} = route.params;
   const query = useLiveQuery(
     useCallback(now => loadWord(wordId, now), [wordId]),
   );
@@ -45,7 +45,7 @@ const WordDetailScreen = ({route}) => {
             testID="add-to-list"
             onChoose={list => copyTo(list, word)}
           />
-          {isVerb(word) && <TensePanel verb={word} />}
+          {isVerb(word) && <TensePanel verb={word} first={tense} />}
           <ProgressPanel word={word} />
         </>
       ) : (
