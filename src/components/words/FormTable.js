@@ -1,7 +1,8 @@
+import {useContext} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
-import {RADIUS, themed} from '../../theme';
+import {RADIUS, TYPE_ON_TABLETS, themed} from '../../theme';
 import SpeakButton from '../card/SpeakButton';
-import AppText from '../ui/AppText';
+import AppText, {LargeType} from '../ui/AppText';
 import Row from '../ui/Row';
 import Fact from './Fact';
 import Letters from './Letters';
@@ -67,8 +68,9 @@ const FormTable = ({
   const columns = [rows.slice(0, half), rows.slice(half)].filter(
     column => column.length > 0,
   );
+  const scale = useContext(LargeType) ? TYPE_ON_TABLETS : 1;
   const labelWidth =
-    LABEL_LETTER * Math.max(...rows.map(row => row.label.length));
+    LABEL_LETTER * scale * Math.max(...rows.map(row => row.label.length));
   const irregular = rows.filter(row => row.irregular).map(row => row.form);
   const legend = irregular.length > 0 && (
     <Row
