@@ -40,12 +40,13 @@ const DuePanel = ({counts, allowance, now}) => {
         <Labelled
           title={counts.due === 1 ? 'card due today' : 'cards due today'}
           detail={outlook}
-          note={
-            counts.hasBacklog &&
-            'Catch up before new words. You can stop at any card.'
-          }
         />
       </Row>
+      {counts.hasBacklog ? (
+        <AppText variant="caption" bold>
+          Catch up before new words. You can stop at any card.
+        </AppText>
+      ) : null}
       <Button
         label="Review now"
         testID="review-now"
