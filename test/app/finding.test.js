@@ -167,7 +167,7 @@ describe('progress', () => {
     expect(textOf('topic-verbs')).toMatch(/2 learning.*<1%$/);
     await tap('tab-stats');
     expect(textOf('stats-A1')).toContain('3 started, 1 mastered');
-    expect(textOf('missed-word')).toMatch(/^essere.*1 time$/);
+    expect(textOf('missed-word')).toMatch(/^essere.*once$/);
     await tap('practise-missed');
     expect(['card-term', 'session-progress'].map(textOf)).toEqual([
       'essere',

@@ -22,7 +22,7 @@ const MissedPanel = ({words}) => {
             detail={word.translation}
           />
           <AppText variant="caption" tone="muted" style={styles.misses}>
-            {countOf(word.misses, 'time')}
+            {word.misses === 1 ? 'once' : countOf(word.misses, 'time')}
           </AppText>
         </Row>
       ))}

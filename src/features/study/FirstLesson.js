@@ -10,7 +10,7 @@ const LINES = [
   ],
   [
     'Mark mastered is for a word that you already know well.',
-    'A new word comes back in 1 day whichever you choose. Easy ones soon wait longer.',
+    'Hard, Good and Easy all give a new word 1 day. Later, easy words wait longer.',
   ],
   [
     'Again brings a word back in a moment, until you have it.',
