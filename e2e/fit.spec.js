@@ -31,6 +31,21 @@ const expectAllToFit = async page => {
   expect(outside).toEqual([]);
 };
 
+test('a two-word form keeps to one line, and leaves room for its whole table', async ({
+  app,
+}) => {
+  await app.launch();
+  await app.tap(
+    'tab-topics',
+    'topic-verbs',
+    'conjugate',
+    'tense-passato-prossimo',
+    'show-answer',
+  );
+  await expect(app.see('card-translation')).toHaveText('hanno parlato');
+  await expect(app.see('asked-form')).toBeInViewport({ratio: 0.99});
+});
+
 test('a long name and an unbroken word fit every screen that shows them', async ({
   app,
   page,

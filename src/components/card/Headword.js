@@ -6,6 +6,8 @@ import Letters from '../words/Letters';
 
 const LETTER_WIDTH = 0.56;
 const MARGINS = 80;
+// A phrase shrinks as far as this to stay on one line.
+const WRAPS_AT = 32;
 
 /**
  * A card's main text, in the type of `variant` where that fits: long text steps down, and words
@@ -20,6 +22,7 @@ const Headword = ({text, stress, marks, variant = 'headword', ...props}) => {
   const fitting = Math.min(
     TYPE[variant].fontSize * scale,
     room / longestWord,
+    Math.max(room / text.length, WRAPS_AT * scale),
     (room * 1.8) / text.length,
   );
   const fontSize = Math.max(TYPE.body.fontSize, Math.floor(fitting));
