@@ -117,3 +117,10 @@ test('free practice asks the chosen tenses of the irregular verbs met, and sched
   await rate('good');
   expect([disk.count('progress'), disk.count('review_log')]).toEqual([3, 0]);
 });
+
+test('free practice of the verbs met says what to do when there are none', async () => {
+  await launch();
+  await openTenses();
+  await tap('free-practice', 'metOnly-true', 'start-drill');
+  expect(screen.getByText(/choose the whole topic/)).toBeTruthy();
+});

@@ -3,7 +3,7 @@ import {takePrepared} from '../../components/hooks/useStartStudy';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
-import {DUE_SCOPE} from '../../domain/scopes';
+import {DRILL_SCOPE, DUE_SCOPE} from '../../domain/scopes';
 import {keepForReload, takeKept} from '../../services/reloads';
 import {loadRoutePlan, planQueryOf, withWord} from '../../store/plans';
 import {peekQuery} from '../../store/queries';
@@ -67,7 +67,11 @@ const StudyScreen = ({route}) => {
           icon="checkmark"
           fill="green"
           title="Nothing to study here"
-          message="Go back and choose a topic or a list."
+          message={
+            route.params.scopeId === DRILL_SCOPE.id
+              ? 'No verb that you have met fits. Go back and choose the whole topic.'
+              : 'Go back and choose a topic or a list.'
+          }
         />
       ) : (
         <QueryFallback error={error} retry={() => setState({})} />
