@@ -41,7 +41,12 @@ const DoubleTapShield = () => {
 };
 
 const styles = StyleSheet.create({
-  shield: {position: 'absolute', width: 2 * REACH, height: 2 * REACH},
+  shield: {
+    position: 'absolute',
+    width: 2 * REACH,
+    height: 2 * REACH,
+    userSelect: 'none',
+  },
 });
 
 export default DoubleTapShield;
