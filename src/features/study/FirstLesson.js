@@ -10,7 +10,7 @@ const LINES = [
   ],
   [
     'Mark mastered is for a word that you already know well.',
-    'Hard, Good and Easy all give a new word 1 day. Later, easy words wait longer.',
+    'A new word waits 1 day after Hard, Good or Easy. Later, easy words wait longer.',
   ],
   [
     'Again brings a word back in a moment, until you have it.',
