@@ -4,7 +4,8 @@ const {launchOptions} = require('./scripts/browser');
 module.exports = defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  // The tests mostly wait, so two cores serve four.
+  workers: 4,
   reporter: 'list',
   timeout: 120000,
   expect: {timeout: 15000},

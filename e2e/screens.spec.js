@@ -79,7 +79,7 @@ for (const [name, screen] of Object.entries(SCREENS)) {
           const isHere = (await findSorts()).includes(sort);
           if (!isHere || page.url() !== address) {
             await goTo(app, screen);
-            expect(await findSorts()).toContain(sort);
+            await expect.poll(findSorts).toContain(sort);
           }
         }
         const before = await state();
