@@ -31,11 +31,10 @@ const WordList = ({
   const [text, setText] = useState('');
   const [isInUse, setIsInUse] = useState(autoFocus);
   const query = text.trim();
-  const {here, elsewhere, everywhere} = useSearch(
-    words,
-    query,
-    reachesOut && (isInUse || query),
-  );
+  const {here, elsewhere, everywhere} = useSearch(words, query, {
+    isInUse: isInUse || query !== '',
+    reachesOut,
+  });
   const items = useMemo(
     () =>
       elsewhere?.length > 0

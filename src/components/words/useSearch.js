@@ -7,18 +7,18 @@ const loadSearch = async () => createSearch(await loadAllWords());
 
 /**
  * The matches of `query` among `words`, which are `here`, and with `reachesOut` those `elsewhere`
- * in the app, which are undefined until the query `everywhere` has come.
+ * in the app, which are undefined until the query `everywhere` has come. Both are made ready
+ * once the search `isInUse`, ahead of its first key.
  */
-const useSearch = (words, query, reachesOut) => {
-  const everywhere = useLiveQuery(reachesOut ? loadSearch : null);
+const useSearch = (words, query, {isInUse, reachesOut}) => {
+  const everywhere = useLiveQuery(isInUse && reachesOut ? loadSearch : null);
   const searchAll = everywhere.data;
-  const isSearching = query !== '';
   const searchHere = useMemo(
-    () => isSearching && createSearch(words),
-    [words, isSearching],
+    () => isInUse && createSearch(words),
+    [words, isInUse],
   );
   const matches = useMemo(() => {
-    if (!searchHere) {
+    if (!query) {
       return {here: words};
     }
     const here = searchHere(query);

@@ -9,8 +9,9 @@ import {topicFill} from '../../theme';
 const TopicTile = ({topic, level, ...totals}) => {
   const navigation = useNavigation();
   // With its plan at hand, the topic's screen draws once, card and all.
+  const readPlan = () => runQuery(planQueryOf(topicScope(topic, level)));
   const handlePress = async () => {
-    await runQuery(planQueryOf(topicScope(topic, level)));
+    await readPlan();
     navigation.navigate('TopicDetail', {topicId: topic.id});
   };
   return (
@@ -20,6 +21,7 @@ const TopicTile = ({topic, level, ...totals}) => {
       bubble={{icon: topic.icon, fill: topicFill(topic)}}
       noun="word"
       {...totals}
+      onPressIn={readPlan}
       onPress={handlePress}
     />
   );
