@@ -5,6 +5,9 @@ import {coreOf, coresOf, plainOf} from './searchKeys';
 import {cleanText, termKey} from './text';
 import {frontOf, isVerb} from './words';
 
+/** A search gives only its best matches, so that its first letter is as quick as its last. */
+export const MOST_MATCHES = 200;
+
 // A word is searched as one line, whose parts are told apart by characters that no stored text holds.
 const HEAD = '\x01';
 const FIRST_SENSE = '\x02';
@@ -99,6 +102,7 @@ const closestFirst = (matches, query, key) => {
  */
 export const createSearch = words => {
   const lines = plainOf(words.map(lineOf).join(NEXT_LINE)).split(NEXT_LINE);
+  const places = words.map((_, at) => at);
   return query => {
     const key = keyOf(query);
     if (!key) {
@@ -106,17 +110,28 @@ export const createSearch = words => {
     }
     const core = coreOf(key);
     const variants = [...new Set([key, core])].map(patternsOf);
-    const exact = variants.flatMap(each => each.exact);
-    const patterns = [...exact, ...variants.flatMap(each => each.partial)];
-    const ranks = patterns.map(() => []);
-    words.forEach((word, at) => {
-      const line = lines[at];
-      if (line.includes(core)) {
-        ranks[patterns.findIndex(pattern => line.includes(pattern))].push(word);
+    const found = new Set();
+    const collect = (patterns, among) => {
+      for (const pattern of patterns) {
+        for (let at = 0; at < among.length && found.size < MOST_MATCHES; at++) {
+          if (lines[among[at]].includes(pattern)) {
+            found.add(words[among[at]]);
+          }
+        }
       }
-    });
-    return closestFirst(ranks.slice(0, exact.length).flat(), query, key).concat(
-      ...ranks.slice(exact.length),
+      return [...found];
+    };
+    const holding = (text, among) =>
+      among.filter(at => lines[at].includes(text));
+    const possible = holding(core, places);
+    const exact = collect(
+      variants.flatMap(each => each.exact),
+      holding(` ${core} ${END}`, possible),
     );
+    const all = collect(
+      variants.flatMap(each => each.partial),
+      possible,
+    );
+    return closestFirst(exact, query, key).concat(all.slice(exact.length));
   };
 };

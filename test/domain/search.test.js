@@ -66,6 +66,11 @@ test('every form of every word finds it', () => {
   );
 });
 
+test('one letter gives the best 200 matches, its own word first', () => {
+  const found = search('a');
+  expect([found.length, found[0].term]).toEqual([200, 'a']);
+});
+
 test('an own word is found in any script', () => {
   const own = {term: 'Il Gatto (m.)', translation: 'Кошка, 猫'};
   expect(['gatto', 'кошка', '猫'].map(createSearch([own]))).toEqual([

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {MOST_MATCHES} from '../../domain/search';
 import AppText from '../ui/AppText';
 import QueryFallback from '../ui/QueryFallback';
 import Rows from '../ui/Rows';
@@ -96,6 +97,14 @@ const WordList = ({
             />
           )}
         </>
+      }
+      ListFooterComponent={
+        query &&
+        [here, elsewhere].some(each => each?.length >= MOST_MATCHES) ? (
+          <AppText tone="muted" center style={styles.heading}>
+            There are more. Keep typing to narrow them down.
+          </AppText>
+        ) : null
       }
       ListEmptyComponent={query ? noMatch : empty}
     />
