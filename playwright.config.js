@@ -4,8 +4,7 @@ const {launchOptions} = require('./scripts/browser');
 module.exports = defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  // The tests mostly wait, so two cores serve four.
-  workers: 4,
+  workers: 2,
   reporter: 'list',
   timeout: 120000,
   expect: {timeout: 15000},

@@ -61,7 +61,7 @@ test('a swiped word stays in view, its Delete opens no other, and it can be brou
 }) => {
   await app.chooseFile(wordsCsv('Towns', 5));
   await app.tap('import-confirm');
-  await app.see('word-row').hover();
+  await app.see('swipeable-word').hover();
   const {y} = await app.see('word-row').boundingBox();
   await page.mouse.down();
   await page.mouse.move(20, y + 20, {steps: 12});

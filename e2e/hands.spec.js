@@ -118,7 +118,7 @@ test('a word is swiped out of a list and brought back, and a covered list draws 
   await app.launch();
   await app.chooseFile(wordsCsv('Towns', 2000));
   await app.tap('import-confirm');
-  await dragBy(page, app.see('word-row'), -150);
+  await dragBy(page, app.see('swipeable-word'), -150);
   await page.mouse.up();
   const word = page.getByText('città 0', {exact: true});
   // A trial waits until the row has come to rest.

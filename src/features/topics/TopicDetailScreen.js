@@ -1,6 +1,5 @@
 import {useMemo} from 'react';
 import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
-import useHasDrawn from '../../components/hooks/useHasDrawn';
 import Button from '../../components/ui/Button';
 import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
@@ -23,8 +22,6 @@ const TopicDetailScreen = ({navigation, route}) => {
     () => plan.data && currentCardOf(plan.data),
     [plan.data],
   );
-  // The card is drawn first, and the list in a later frame.
-  const hasCard = useHasDrawn(Boolean(plan.data || plan.error));
   const {width, height} = useWindowDimensions();
   const twoPanes = width >= TWO_PANES_FROM && width > height;
 
@@ -52,24 +49,20 @@ const TopicDetailScreen = ({navigation, route}) => {
         )
       }>
       <View style={styles.panes}>
-        {(twoPanes || !hasCard) && (
+        {twoPanes && (
           <ScrollView
             style={styles.pane}
             contentContainerStyle={styles.cardPane}>
             {liveCard}
           </ScrollView>
         )}
-        {(twoPanes || hasCard) && (
-          <View style={styles.pane}>
-            {hasCard && (
-              <TopicWords
-                scope={scope}
-                card={card}
-                header={!twoPanes && liveCard}
-              />
-            )}
-          </View>
-        )}
+        <View style={styles.pane}>
+          <TopicWords
+            scope={scope}
+            card={card}
+            header={!twoPanes && liveCard}
+          />
+        </View>
       </View>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
+import useHasDrawn from '../../components/hooks/useHasDrawn';
 import Button from '../../components/ui/Button';
 import QueryFallback from '../../components/ui/QueryFallback';
 import WordList from '../../components/words/WordList';
@@ -10,7 +11,9 @@ import {useLiveQuery} from '../../store/useLiveQuery';
 /** A topic's words under a `header`. The row of the live `card` keeps its answer back. */
 const TopicWords = ({scope, card, header}) => {
   const navigation = useNavigation();
-  const words = useLiveQuery(useCallback(() => loadWords(scope), [scope]));
+  const loadTopicWords = useCallback(() => loadWords(scope), [scope]);
+  // The card is drawn first, and the rows in a later frame.
+  const words = useLiveQuery(useHasDrawn() ? loadTopicWords : null);
   return (
     <WordList
       words={words.data}
