@@ -110,7 +110,7 @@ export const openDatabase = onUpgrade =>
     }
     await db.script(
       `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;
-       PRAGMA temp_store = MEMORY; PRAGMA journal_size_limit = 4194304`,
+       PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000; PRAGMA journal_size_limit = 4194304`,
     );
     if (format < MIGRATIONS.length) {
       if (format > 0) {
