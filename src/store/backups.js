@@ -1,6 +1,7 @@
 // Backing up, and the two changes that replace everything. `onProgress` is given a share from 0 to 1.
 import {readRows} from '../db/backup/readRows';
 import {replaceRows} from '../db/backup/replaceRows';
+import {inScratchDatabase} from '../db/backup/scratch';
 import {selectHoldings, selectIsEmpty} from '../db/backup/tables';
 import {read, write} from '../db/connection';
 import {clearAllProgress} from '../db/progress';
@@ -102,16 +103,23 @@ const blameBackup = error => {
   throw isOfDevice ? error : new RefusedBackup('damaged');
 };
 
+const replaceWith = (backup, onProgress) => db =>
+  replaceRows(db, backup, {
+    unpack: unpackPart,
+    now: Date.now(),
+    onProgress,
+  }).catch(blameBackup);
+
+/** Refuses a backup just as `restore` would, without touching the database. */
+export const checkBackup = (backup, onProgress) =>
+  inScratchDatabase(replaceWith(backup, onProgress));
+
 export const restore = async (backup, onProgress) => {
   await writeKeeping(
     'restore',
-    db =>
-      replaceRows(db, backup, {
-        unpack: unpackPart,
-        now: Date.now(),
-        onProgress: share =>
-          onProgress(KEEPING_SHARE + share * (1 - KEEPING_SHARE)),
-      }).catch(blameBackup),
+    replaceWith(backup, share =>
+      onProgress(KEEPING_SHARE + share * (1 - KEEPING_SHARE)),
+    ),
     share => onProgress(share * KEEPING_SHARE),
   );
   await useSettingsStore.getState().load();

@@ -11,12 +11,15 @@ import {
 import {tar} from '../services/backups/tar';
 import {shareFile} from '../services/files/shareFile';
 import {restartAtHome} from '../services/storageAccess';
-import {loadHoldings, makeBackup, restore} from './backups';
+import {checkBackup, loadHoldings, makeBackup, restore} from './backups';
 import {useLaunchStore} from './launchStore';
 import {loadWitnessed, recordSave, witness} from './saves';
 import {useSettingsStore} from './settingsStore';
 import {showToast} from './toastStore';
 import {syncContent} from './upkeep';
+
+// How much of the time to replace a damaged database goes to checking the backup.
+const CHECKING_SHARE = 0.4;
 
 /**
  * The `snapshots`, and what is left: its `holdings`, null if nothing, and whether it `isBehind`
@@ -35,13 +38,22 @@ export const loadRemains = async problem => {
   return {snapshots, holdings, isBehind, isRescuing};
 };
 
-/** Goes on to the app, with `backup` restored if one is given. A damaged database is deleted first. */
+/**
+ * Goes on to the app, with `backup` restored if one is given. A damaged database is deleted first,
+ * but not for a backup that would be refused.
+ */
 export const recover = async (problem, backup, onProgress) => {
+  const checkingShare = problem === 'damaged' ? CHECKING_SHARE : 0;
   if (problem === 'damaged') {
+    if (backup) {
+      await checkBackup(backup, share => onProgress(share * checkingShare));
+    }
     await renewDatabase();
   }
   if (backup) {
-    await restore(backup, onProgress);
+    await restore(backup, share =>
+      onProgress(checkingShare + share * (1 - checkingShare)),
+    );
     showToast('Your words are restored');
   } else {
     // A browser returns to its address at once, which may be a session that needs the words.

@@ -2,6 +2,10 @@ import fs from 'node:fs';
 import {screen} from '@testing-library/react-native';
 import {Paths} from 'expo-file-system';
 import {DAY} from '../../src/domain/days';
+import {
+  decodeBackup,
+  encodeBackup,
+} from '../../src/services/backups/backupFile';
 import {loadSnapshots} from '../../src/services/backups/snapshots';
 import {
   NOW,
@@ -13,6 +17,8 @@ import {
   tap,
   textOf,
 } from '../support/app';
+import {readFixture} from '../support/backups';
+import {offerFile} from '../support/picker';
 import {disk} from '../support/sqlite';
 
 const wait = () => pass(3000);
@@ -134,4 +140,22 @@ test('a database that will not open gives way to the snapshot', async () => {
   expect(textOf('in-progress-count')).toBe('1');
   await launch();
   expect(shows('problem')).toBe(false);
+});
+
+test('a backup whose rows are refused leaves the damaged file to be saved', async () => {
+  await launch();
+  await rateOne();
+  disk.close();
+  fs.writeFileSync(disk.file, Buffer.alloc(100), {flag: 'r+'});
+  const damaged = fs.readFileSync(disk.file);
+  const backup = await decodeBackup(readFixture('format-2.flashcards'));
+  // Which leaves the schedules with no words.
+  backup.tables.find(table => table.name === 'word').parts = [];
+  await launch();
+  offerFile('italian.flashcards', await encodeBackup(backup));
+  await tap('backup-restore', 'dialog-confirm');
+  expect(textOf('backup-error')).toContain('Nothing has been changed');
+  expect(fs.readFileSync(disk.file).equals(damaged)).toBe(true);
+  await tap('restore-snapshot');
+  expect(textOf('in-progress-count')).toBe('1');
 });

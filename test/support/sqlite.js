@@ -87,7 +87,31 @@ const prepare = (db, sql) => {
   };
 };
 
-const openDatabaseAsync = async () => {
+const openInMemory = () => {
+  const db = new Database(':memory:');
+  db.pragma('foreign_keys = OFF');
+  return {
+    execAsync: sql => guarded(sql, () => db.exec(sql)),
+    closeAsync: async () => db.close(),
+    getFirstAsync: (sql, params) =>
+      guarded(sql, () => {
+        const statement = db.prepare(numbered(sql).text);
+        const byPlace = Object.fromEntries(
+          params.map((value, index) => [index + 1, bindable(value)]),
+        );
+        if (statement.reader) {
+          return statement.get(byPlace) ?? null;
+        }
+        statement.run(byPlace);
+        return null;
+      }),
+  };
+};
+
+const openDatabaseAsync = async name => {
+  if (name === ':memory:') {
+    return openInMemory();
+  }
   disk.close();
   fs.mkdirSync(folder, {recursive: true});
   const db = new Database(disk.file);
