@@ -5,6 +5,7 @@ import {
   createList,
   launch,
   launchWithProgress,
+  pass,
   rate,
   tap,
   tapText,
@@ -42,6 +43,27 @@ test('a setting that cannot be saved stays as it was, and says so', async () => 
   await tap('autoPlay');
   expect(isOn('autoPlay')).toBe(false);
   expect(textOf('toast')).toContain('Could not save');
+});
+
+test('every tap on a stepper counts while a long backup holds the database, up to its limit', async () => {
+  await launch();
+  await tap('tab-settings');
+  let resume;
+  disk.beforeSql = sql =>
+    !resume &&
+    sql.includes('FILTER (WHERE id IS NULL') &&
+    new Promise(resolve => (resume = resolve));
+  await tap(
+    'backup-save',
+    ...Array(3).fill('speechRate-more'),
+    ...Array(5).fill('dailyNewLimit-less'),
+    'dailyNewLimit-more',
+  );
+  expect(textOf('speechRate')).toBe('1.0×');
+  resume();
+  await pass();
+  expect(['speechRate', 'dailyNewLimit'].map(textOf)).toEqual(['1.3×', '10']);
+  expect(disk.value('SELECT daily_new_limit FROM settings')).toBe(10);
 });
 
 test('Reset all progress says what stays, and keeps it', async () => {

@@ -19,12 +19,12 @@ const DrillScreen = () => {
   const startStudy = useStartStudy();
   const {tenses} = drill;
   const handleTense = name =>
-    setDrill({
-      ...drill,
-      tenses: tenses.includes(name)
-        ? tenses.filter(each => each !== name)
-        : [...tenses, name],
-    });
+    setDrill(latest => ({
+      ...latest,
+      tenses: latest.tenses.includes(name)
+        ? latest.tenses.filter(each => each !== name)
+        : [...latest.tenses, name],
+    }));
   return (
     <Screen
       title="Free practice"
@@ -55,7 +55,9 @@ const DrillScreen = () => {
               testID: `${field}-${value}`,
             }))}
             value={drill[field]}
-            onChange={value => setDrill({...drill, [field]: value})}
+            onChange={value =>
+              setDrill(latest => ({...latest, [field]: value}))
+            }
           />
         ))}
       </Panel>

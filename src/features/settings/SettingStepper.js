@@ -4,7 +4,7 @@ import IconButton from '../../components/ui/IconButton';
 import Labelled from '../../components/ui/Labelled';
 import Row from '../../components/ui/Row';
 import {announce} from '../../services/screenReader';
-import {useSetting} from '../../store/settingsStore';
+import {useSetting, useSettingsStore} from '../../store/settingsStore';
 
 const SettingStepper = ({
   field,
@@ -17,9 +17,11 @@ const SettingStepper = ({
 }) => {
   const [value, setValue] = useSetting(field);
   const handleStep = async direction => {
-    const next = Number((value + direction * step).toFixed(1));
-    await setValue(next);
-    announce(format(next));
+    await setValue(latest => {
+      const next = Number((latest + direction * step).toFixed(1));
+      return Math.min(max, Math.max(min, next));
+    });
+    announce(format(useSettingsStore.getState()[field]));
     onChange?.();
   };
   return (
