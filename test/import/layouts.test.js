@@ -93,6 +93,15 @@ describe('the columns to start with', () => {
     ['francese,French\ntedesco,German', 'francese', 'French'],
     ['Italian,English\nfrancese,French\ntedesco,German', 'francese', 'French'],
     ['uno,1\ndue,2', 'uno', '1'],
+    ['ciao,CHOW,hello', 'ciao', 'hello'],
+    [
+      'grazie,GRAH-tsee-eh,danke\nsì,see,ja\nbuongiorno,bwon-JOR-no,guten Tag',
+      'grazie',
+      'danke',
+    ],
+    ['cane,DOG,barks\ngatto,CAT,purrs', 'cane', 'DOG'],
+    ['CANE,HUND,bellt\nGATTO,KATZE,schnurrt', 'CANE', 'HUND'],
+    ['cane,HUND\ngatto,KATZE', 'cane', 'HUND'],
   ])('of %j give %s, %s', async (text, ...word) => {
     expect((await wordsIn(fileOf(text)))[0]).toEqual(word);
     expect(await problemsIn(fileOf(text))).toEqual([]);

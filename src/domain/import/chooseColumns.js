@@ -69,13 +69,20 @@ const termAmong = columns => {
   );
 };
 
+// `GRAH-tsee-eh` has its stress in capitals, which the word has not, and is no English.
+const respells = (column, term) =>
+  column.hasCapitals &&
+  !term.hasCapitals &&
+  column.italianness > -2 * CLEAR_ITALIANNESS;
+
 // Of two unnamed columns, one in Italian holds forms or examples.
-const translationAmong = columns =>
+const translationAmong = (columns, term) =>
   cheapest(
-    columns,
+    columns.filter(column => column !== term),
     isAside,
     rankIn(FOR_TRANSLATION),
     column => column.italianness > 2 * CLEAR_ITALIANNESS,
+    column => respells(column, term),
   );
 
 /** A phrasebook names two languages in each row, and has the Italian on either side. */
@@ -110,7 +117,7 @@ export const chooseColumns = (columns, rows) => {
   const term = termAmong(texts);
   // In a file of two columns, figures translate `uno,1`. Those of `1,cane` only count the rows.
   const translation =
-    translationAmong(texts.filter(column => column !== term)) ??
+    translationAmong(texts, term) ??
     columns.find(
       column =>
         column.isNumbers &&
