@@ -1,3 +1,4 @@
+import {DAY, startOfDay} from '../domain/days';
 import {NEW_PROGRESS, knownProgress, progressAfter} from '../domain/scheduler';
 import {objectOf} from './columns';
 import {read, write} from './connection';
@@ -35,6 +36,18 @@ const selectWord = async (db, id, now) => {
 
 /** A word with where it belongs and its `schedules` by kind of card, or null. */
 export const loadWord = (id, now) => read(db => selectWord(db, id, now));
+
+/** Whether any word's meaning has reached an interval of `days`, other than by a mark made today. */
+export const loadHasSettledWord = (days, now) =>
+  read(db =>
+    db.json(
+      `SELECT EXISTS (SELECT 1 FROM progress WHERE kind = 'meaning' AND interval_days >= ?
+         AND (NOT manual_status OR due_at - interval_days * ${DAY} < ?))`,
+      days,
+      // A mark counts from midnight, give or take daylight saving.
+      startOfDay(now) - DAY / 2,
+    ),
+  );
 
 /** `progress` under a name of its own. A count would be given out again after an undo. */
 export const revised = progress => ({

@@ -40,9 +40,11 @@ export const describePlan = ({session, dueCount, newCount, rest}) => {
     const {passed, total} = positionOf(session);
     return `You stopped at ${passed}/${total}`;
   }
+  const recallCount = session.cards.length - dueCount - newCount;
   const parts = [
     dueCount > 0 && `${formatCount(dueCount)} due`,
     newCount > 0 && `${newCount} new`,
+    recallCount > 0 && countOf(recallCount, 'new recall card'),
   ];
   return `This session: ${parts.filter(Boolean).join(' · ')}`;
 };

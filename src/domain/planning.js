@@ -39,7 +39,7 @@ export const planStudy = ({due, ready, unseen, intake}, now) => {
       ...fresh,
     ]),
     arriving,
-    dueCount: due.length + arriving.length,
+    dueCount: due.length,
     newCount: fresh.length,
     hasUnseen: unseen.length > 0,
   };

@@ -110,6 +110,35 @@ test('the summary offers recall once, when a word is ready', async () => {
   expect(await review(4)).toBe(false);
 });
 
+test('a word marked mastered brings the offer on a later day, not on the first summary', async () => {
+  await launch();
+  await createList('Mine', [
+    ['gatto', 'cat'],
+    ['cane', 'dog'],
+  ]);
+  await tap('back', 'study-list', 'mark-mastered');
+  await rate('good');
+  expect([shows('summary'), shows('recall-offer')]).toEqual([true, false]);
+  jest.setSystemTime(NOW + DAY);
+  await launch();
+  await tap('review-now');
+  await rate('hard');
+  expect(shows('recall-offer')).toBe(true);
+});
+
+test('a topic tells its new recall cards from those that are due, as its tile does', async () => {
+  await launchKnowing({count: 3});
+  disk.db.exec(
+    "UPDATE progress SET due_at = 0 WHERE word_id = (SELECT id FROM word WHERE term = 'pane')",
+  );
+  await tap('tab-topics');
+  expect(textOf('topic-food')).toContain('1 due');
+  await tap('topic-food');
+  expect(textOf('plan')).toBe(
+    'This session: 1 due · 20 new · 2 new recall cards',
+  );
+});
+
 test('Word detail shows each card that has begun, and a reset covers them all', async () => {
   await launchKnowing();
   await tap('review-now');

@@ -55,13 +55,13 @@ test.each([
   },
 );
 
-test('recall cards arrive within an allowance of their own, and count as due', () => {
+test('recall cards arrive within an allowance of their own, and count as neither due nor new words', () => {
   expect(
     plan({
       ready: {recall: cards('', 20, 'recall')},
       started: {meaning: 20, recall: 5},
     }),
-  ).toMatchObject({dueCount: 15, newCount: 0});
+  ).toMatchObject({cards: {length: 15}, dueCount: 0, newCount: 0});
 });
 
 test('a verb’s tense cards follow its other cards, and stand apart while there are other words', () =>

@@ -1,6 +1,6 @@
 import {suggestedTopics} from '../../content';
 import {loadCandidates} from '../../db/candidates';
-import {loadHasInterval} from '../../db/overview';
+import {loadHasSettledWord} from '../../db/progress';
 import {loadWords} from '../../db/words';
 import {KINDS} from '../../domain/cards';
 import {describeDue} from '../../domain/days';
@@ -41,12 +41,12 @@ const findNewCards = async (scopes, now) => {
   return null;
 };
 
-const canOfferRecall = async () => {
+const canOfferRecall = async now => {
   const {recallOffered, activeKinds} = useSettingsStore.getState();
   return (
     !recallOffered &&
     !activeKinds.includes('recall') &&
-    loadHasInterval(KINDS.recall.followsMeaning)
+    loadHasSettledWord(KINDS.recall.followsMeaning, now)
   );
 };
 
@@ -72,7 +72,7 @@ export const loadEnding = async (session, summary, now) => {
     outlook: outlookOf(session, home.counts, now),
     due: home.counts.due,
     newCards: home.counts.due === 0 && (await findNewCards(scopes, now)),
-    offersRecall: await canOfferRecall(),
+    offersRecall: await canOfferRecall(now),
     staleAt: home.staleAt,
   };
 };
