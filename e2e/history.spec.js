@@ -140,7 +140,7 @@ test('neither Forward after Done nor a reload of the summary begins a session', 
   await expectAt(page, HOME);
   await expect(app.see('learned-count')).toBeVisible();
 
-  await app.launchWith('UPDATE settings SET daily_new_limit = 10');
+  await app.relaunchWith('UPDATE settings SET daily_new_limit = 10');
   await finish();
   await page.reload();
   await expect(app.see('in-progress-count')).toHaveText('10');

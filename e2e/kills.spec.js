@@ -7,7 +7,7 @@ const fc = require('fast-check');
 const {inspectDatabase} = require('./support/database');
 const {wordsCsv} = require('./support/files');
 const {learnerOn} = require('./support/learner');
-const {expect, test} = require('./support/test');
+const {expect, test: base} = require('./support/test');
 
 const KILLS = Number(process.env.KILLS ?? 6);
 const LIST_SIZE = 5000;
@@ -60,59 +60,63 @@ const STATE = `SELECT
 
 const moments = fc.sample(fc.noBias(fc.nat(1000)), {seed: 6, numRuns: KILLS});
 
-/** Returns `open()`, which starts a browser on one profile, and `kill(context)`. */
-const browsersOn = (profile, origin, launchOptions) => ({
-  open: async () => {
-    const context = await chromium.launchPersistentContext(
-      profile,
-      launchOptions,
-    );
-    const [page] = context.pages();
-    return {context, page, app: learnerOn(page, origin)};
-  },
-  kill: async context => {
-    const closed = new Promise(resolve => context.once('close', resolve));
-    // The browser leads a process group of its own, which takes its workers down with it.
-    const pid = execSync(`pgrep -of 'user-data-dir=[/]${profile.slice(1)}'`);
-    process.kill(-Number(pid), 'SIGKILL');
-    await closed;
+const test = base.extend({
+  /** A browser on a profile of its own, which can be killed and started again. */
+  victim: async ({origin, launchOptions}, provide, info) => {
+    info.setTimeout(60000 + KILLS * 40000);
+    const profile = info.outputPath('profile');
+    const victim = {};
+    let context;
+    const start = async () => {
+      context = await chromium.launchPersistentContext(profile, launchOptions);
+      [victim.page] = context.pages();
+      victim.app = learnerOn(victim.page, origin);
+    };
+    const kill = async () => {
+      const closed = new Promise(resolve => context.once('close', resolve));
+      // The browser leads a process group of its own, which takes its workers down with it.
+      const pid = execSync(`pgrep -of 'user-data-dir=[/]${profile.slice(1)}'`);
+      process.kill(-Number(pid), 'SIGKILL');
+      await closed;
+    };
+    /** Closes the browser as a person would, and launches the app in a new one. */
+    victim.restart = async () => {
+      await context.close();
+      await start();
+      await victim.app.launch();
+    };
+    /** Kills the browser `ms` into `work`. In a new one, the app then recovers its database. */
+    victim.killDuring = async (work, ms) => {
+      const working = work().catch(() => {});
+      await pause(ms);
+      await kill();
+      await working;
+      await start();
+      await victim.app.launch();
+    };
+    /** Closes the app and reads `STATE`. */
+    victim.readState = () =>
+      inspectDatabase(victim.page, origin, db => db.prepare(STATE).get());
+    await start();
+    await provide(victim);
+    await context.close();
   },
 });
 
-const selectState = db => db.prepare(STATE).get();
-
 test(`${KILLS} kills during ratings, imports and deletions leave nothing lost or half done`, async ({
-  origin,
-  launchOptions,
-}, info) => {
-  test.setTimeout(60000 + KILLS * 40000);
-  const {open, kill} = browsersOn(
-    info.outputPath('profile'),
-    origin,
-    launchOptions,
-  );
-
-  let browser = await open();
-  await browser.app.launchWith(
+  victim,
+}) => {
+  await victim.app.launchWith(
     "INSERT INTO progress (word_id, status, interval_days, reps, due_at) SELECT id, 'learning', 1, 1, 0 FROM word",
   );
-  await browser.context.close();
-  browser = await open();
-  await browser.app.launch();
+  await victim.restart();
 
   const shown = {ratings: 0};
   for (const [round, moment] of moments.entries()) {
     const prepare = WORK[round % WORK.length];
-    const [work, lasts] = await prepare(browser.app, browser.page, shown);
-    const working = work().catch(() => {});
-    await pause((moment / 1000) * lasts);
-    await kill(browser.context);
-    await working;
-
-    // The app recovers the database itself before it is inspected.
-    browser = await open();
-    await browser.app.launch();
-    const state = await inspectDatabase(browser.page, origin, selectState);
+    const [work, lasts] = await prepare(victim.app, victim.page, shown);
+    await victim.killDuring(work, (moment / 1000) * lasts);
+    const state = await victim.readState();
     expect(state, `${prepare.name}, round ${round}`).toMatchObject({
       integrity: 'ok',
       orphans: 0,
@@ -126,9 +130,8 @@ test(`${KILLS} kills during ratings, imports and deletions leave nothing lost or
     console.log(
       `kill ${round + 1} while ${prepare.name}: ${state.logs} ratings, ${state.lists} lists`,
     );
-    await browser.app.launch();
+    await victim.app.launch();
   }
-  await browser.context.close();
 });
 
 /** SQL for a history of `count` reviews of each of 1,000 words. */
@@ -192,41 +195,28 @@ const SAFEKEEPING = [
 ];
 
 test(`${KILLS} kills during restores, backups and snapshots leave the old data or the new`, async ({
-  origin,
-  launchOptions,
+  victim,
 }, info) => {
-  test.setTimeout(60000 + KILLS * 40000);
-  const {open, kill} = browsersOn(
-    info.outputPath('profile'),
-    origin,
-    launchOptions,
-  );
-  let browser = await open();
   const collections = [];
+  await victim.app.launchWith('');
   for (const count of [20, 30]) {
-    await browser.app.launchWith(history(count));
-    await browser.app.tap('tab-settings');
+    await victim.app.relaunchWith(history(count));
+    await victim.app.tap('tab-settings');
     const file = info.outputPath(`${count}.flashcards`);
-    await (await browser.app.download('backup-save')).saveAs(file);
-    const state = await inspectDatabase(browser.page, origin, selectState);
+    await (await victim.app.download('backup-save')).saveAs(file);
+    const state = await victim.readState();
     collections.unshift({file, state});
   }
 
   for (const [round, moment] of moments.entries()) {
     const [old, other] = collections;
     const prepare = SAFEKEEPING[round % SAFEKEEPING.length];
-    await browser.app.launch();
-    await browser.app.tap('tab-settings');
-    const [work, lasts] = await prepare(browser.app, old.file, other.file);
-    const working = work().catch(() => {});
-    await pause((moment / 1000) * lasts);
-    await kill(browser.context);
-    await working;
-
-    browser = await open();
-    await browser.app.launch();
-    const state = await inspectDatabase(browser.page, origin, selectState);
-    const snapshots = await collectSnapshots(browser.page);
+    await victim.app.launch();
+    await victim.app.tap('tab-settings');
+    const [work, lasts] = await prepare(victim.app, old.file, other.file);
+    await victim.killDuring(work, (moment / 1000) * lasts);
+    const state = await victim.readState();
+    const snapshots = await collectSnapshots(victim.page);
     const isNew = prepare.name === 'restoring' && state.logs !== old.state.logs;
     expect(state).toEqual((isNew ? other : old).state);
     expect(snapshots.every(isWhole)).toBe(true);
@@ -241,5 +231,4 @@ test(`${KILLS} kills during restores, backups and snapshots leave the old data o
       `kill ${round + 1} while ${prepare.name}: ${isNew ? 'new' : 'old'} data, ${snapshots.length} snapshots`,
     );
   }
-  await browser.context.close();
 });

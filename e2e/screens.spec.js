@@ -73,11 +73,13 @@ for (const [name, screen] of Object.entries(SCREENS)) {
     for (const [index, sort] of sorts.entries()) {
       await test.step(sort, async () => {
         if (index > 0) {
-          if (page.url() !== address) {
+          // Back from Home, which has no hash, would leave the app.
+          if (page.url() !== address && new URL(page.url()).hash) {
             await page.evaluate(() => history.back());
           }
           const isHere = (await findSorts()).includes(sort);
           if (!isHere || page.url() !== address) {
+            await app.launch();
             await goTo(app, screen);
             await expect.poll(findSorts).toContain(sort);
           }

@@ -7,9 +7,25 @@ const Database = require('better-sqlite3');
 
 const HEADER_BYTES = 4096;
 
-/** Leaves the app for a plain file of the same origin, and waits until its worker has let go. */
+const temporaryFile = () =>
+  path.join(
+    fs.mkdtempSync(path.join(os.tmpdir(), 'flashcards-')),
+    'flashcards.db',
+  );
+
+const discard = file => fs.rmSync(path.dirname(file), {recursive: true});
+
+/** Leaves the app for a plain file of the same origin. */
+const leaveApp = async (page, origin) => {
+  const address = `${origin}/metadata.json`;
+  if (page.url() !== address) {
+    await page.goto(address);
+  }
+};
+
+/** Closes the app, and waits until its worker has let go. */
 const openPool = async (page, origin) => {
-  await page.goto(`${origin}/metadata.json`);
+  await leaveApp(page, origin);
   return page.evaluateHandle(async () => {
     const root = await navigator.storage.getDirectory();
     const folder = await root.getDirectoryHandle('expo-sqlite');
@@ -33,8 +49,8 @@ const openPool = async (page, origin) => {
 /** Closes the app and copies its database, with any write-ahead log, to a temporary folder. */
 const copyDatabaseOut = async (page, origin) => {
   const pool = await openPool(page, origin);
-  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'flashcards-'));
-  for (const name of ['flashcards.db', 'flashcards.db-wal']) {
+  const copy = temporaryFile();
+  for (const suffix of ['', '-wal']) {
     const base64 = await pool.evaluate(
       async (files, [key, skip]) => {
         const file = await files[key]?.getFile();
@@ -43,11 +59,11 @@ const copyDatabaseOut = async (page, origin) => {
         await new Promise(resolve => (reader.onload = resolve));
         return reader.result.split(',')[1] ?? '';
       },
-      [name, HEADER_BYTES],
+      [`flashcards.db${suffix}`, HEADER_BYTES],
     );
-    fs.writeFileSync(path.join(folder, name), base64, 'base64');
+    fs.writeFileSync(copy + suffix, base64, 'base64');
   }
-  return path.join(folder, 'flashcards.db');
+  return copy;
 };
 
 /** Closes the app, which must have run once, and puts `file` in place of its database. */
@@ -88,8 +104,6 @@ const withFile = (file, job) => {
   }
 };
 
-const discard = file => fs.rmSync(path.dirname(file), {recursive: true});
-
 /** Closes the app and runs `job` on a copy of its database. */
 const inspectDatabase = async (page, origin, job) => {
   const file = await copyDatabaseOut(page, origin);
@@ -98,12 +112,46 @@ const inspectDatabase = async (page, origin, job) => {
   return result;
 };
 
-/** Closes the app and changes its database with `job`. */
-const changeDatabase = async (page, origin, job) => {
-  const file = await copyDatabaseOut(page, origin);
+const changeAndCopyIn = async (page, origin, file, job) => {
   withFile(file, job);
   await copyDatabaseIn(page, origin, file);
   discard(file);
+};
+
+/** Closes the app and changes its database with `job`. */
+const changeDatabase = async (page, origin, job) =>
+  changeAndCopyIn(page, origin, await copyDatabaseOut(page, origin), job);
+
+/** Closes the app and reads its pool, for `createPool`. */
+const readPool = async (page, origin) => ({
+  database: await inspectDatabase(page, origin, db => db.serialize()),
+  headers: await page.evaluate(async size => {
+    const root = await navigator.storage.getDirectory();
+    const folder = await root.getDirectoryHandle('expo-sqlite');
+    const headers = [];
+    for await (const handle of folder.values()) {
+      headers.push(await (await handle.getFile()).slice(0, size).bytes());
+    }
+    return headers;
+  }, HEADER_BYTES),
+});
+
+/** Gives a browser in which the app has never run a copy of a pool, changed by `job`. */
+const createPool = async (page, origin, {database, headers}, job) => {
+  await leaveApp(page, origin);
+  await page.evaluate(async contents => {
+    const root = await navigator.storage.getDirectory();
+    const folder = await root.getDirectoryHandle('expo-sqlite', {create: true});
+    for (const [name, header] of contents.entries()) {
+      const handle = await folder.getFileHandle(name, {create: true});
+      const stream = await handle.createWritable();
+      await stream.write(header);
+      await stream.close();
+    }
+  }, headers);
+  const file = temporaryFile();
+  fs.writeFileSync(file, database);
+  await changeAndCopyIn(page, origin, file, job);
 };
 
 /** Closes the app and writes `bytes` into a file of its pool. The header has negative offsets. */
@@ -128,7 +176,9 @@ const deletePool = async (page, origin) => {
 module.exports = {
   HEADER_BYTES,
   copyDatabaseOut,
+  createPool,
   deletePool,
+  readPool,
   overwrite,
   changeDatabase,
   copyDatabaseIn,

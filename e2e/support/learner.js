@@ -1,6 +1,22 @@
 const {expect} = require('@playwright/test');
-const {changeDatabase} = require('./database');
+const {changeDatabase, createPool, readPool} = require('./database');
 const {openChooser} = require('./files');
+
+/** The files that a first launch leaves, with the built-in words stored. */
+const poolAfterFirstLaunch = async (browser, origin) => {
+  const page = await browser.newPage();
+  const app = learnerOn(page, origin);
+  await app.launch();
+  // Topics shows once the built-in words are stored.
+  await app.tap('tab-topics');
+  await expect(app.see('topic-food')).toBeVisible();
+  const pool = await readPool(page, origin);
+  await page.close();
+  return pool;
+};
+
+// Each worker makes it once.
+let firstPool;
 
 /** What a learner does in the app at `origin`. */
 const learnerOn = (page, origin) => {
@@ -17,12 +33,15 @@ const learnerOn = (page, origin) => {
     await expect(see('learned-count')).toBeVisible();
   };
 
-  /** Launches with the stored data changed by `sql`. */
+  /** A test's first launch, with the built-in words stored and then `sql` run. */
   const launchWith = async sql => {
+    firstPool ??= await poolAfterFirstLaunch(page.context().browser(), origin);
+    await createPool(page, origin, firstPool, db => db.exec(sql));
     await launch();
-    // Topics shows once the built-in words are stored.
-    await tap('tab-topics');
-    await expect(see('topic-food')).toBeVisible();
+  };
+
+  /** Launches again, with the stored data changed by `sql`. */
+  const relaunchWith = async sql => {
     await changeDatabase(page, origin, db => db.exec(sql));
     await launch();
   };
@@ -61,6 +80,7 @@ const learnerOn = (page, origin) => {
     tap,
     launch,
     launchWith,
+    relaunchWith,
     rate,
     chooseFile,
     download,

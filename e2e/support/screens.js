@@ -75,9 +75,8 @@ const SCREENS = {
   Settings: ['tab-settings', 'voiceOn'],
 };
 
-/** Launches the app and goes to one of `SCREENS`. */
+/** Goes from Home to one of `SCREENS`. */
 const goTo = async (app, screen) => {
-  await app.launch();
   for (const step of screen.slice(0, -1)) {
     await (typeof step === 'string' ? app.tap(step) : step(app));
   }
