@@ -113,20 +113,25 @@ test('acceptance 10: stats', async ({app}) => {
   await expect(app.see('status-learning')).toHaveText('5');
 });
 
-test('acceptance 11: offline suggestion', async ({app, page, context}) => {
-  await app.launch();
-  await app.tap('tab-topics');
-  await expect(app.see('topic-food')).toBeVisible();
-  await context.setOffline(true);
-  await app.openAddWord('Flight');
-  await app.see('field-term').fill('decollo');
-  await expect(page.getByText('Offline')).toBeVisible();
-  await expect(app.see('suggest')).toBeDisabled();
-  await app.see('field-translation').fill('take-off');
-  await app.tap('save-word');
-  await expect(app.see('field-term')).toBeEmpty();
-  await app.tap('back');
-  await expect(app.see('word-row')).toContainText('take-off');
+test.describe(() => {
+  // The browser asks for the tab's icon at each new address.
+  test.use({expectedErrors: /DISCONNECTED.*favicon\.ico/});
+
+  test('acceptance 11: offline suggestion', async ({app, page, context}) => {
+    await app.launch();
+    await app.tap('tab-topics');
+    await expect(app.see('topic-food')).toBeVisible();
+    await context.setOffline(true);
+    await app.openAddWord('Flight');
+    await app.see('field-term').fill('decollo');
+    await expect(page.getByText('Offline')).toBeVisible();
+    await expect(app.see('suggest')).toBeDisabled();
+    await app.see('field-translation').fill('take-off');
+    await app.tap('save-word');
+    await expect(app.see('field-term')).toBeEmpty();
+    await app.tap('back');
+    await expect(app.see('word-row')).toContainText('take-off');
+  });
 });
 
 test('acceptance 12: theme', async ({app, page}) => {

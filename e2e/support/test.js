@@ -22,17 +22,18 @@ const test = base.extend({
     const faults = [];
     const report = message =>
       expectedErrors.test(message) || faults.push(message);
-    await context.route(
-      url => url.origin !== origin,
-      route => {
-        faults.push(`Request to ${route.request().url()}`);
-        return route.abort();
-      },
-    );
+    // A route would turn off the browser's caches, and each launch would compile the app anew.
+    context.on('request', request => {
+      if (new URL(request.url()).origin !== origin) {
+        faults.push(`Request to ${request.url()}`);
+      }
+    });
     page.on('pageerror', error => report(error.message));
     page.on(
       'console',
-      message => message.type() === 'error' && report(message.text()),
+      message =>
+        message.type() === 'error' &&
+        report(`${message.text()} (${message.location().url})`),
     );
     await provide(learnerOn(page, origin));
     expect(faults).toEqual([]);
