@@ -12,6 +12,8 @@ const phone = platform => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/{app,services}/**/*.test.js'],
+  // A global is slow to reach in Jest's sandbox, and React reaches these for every element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Symbol'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.js'],
   transform: {
     [SCRIPTS]: [

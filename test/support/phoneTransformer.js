@@ -6,6 +6,19 @@ const fs = require('node:fs');
 const path = require('node:path');
 const babelJest = require('babel-jest');
 
+const PATIENCE_MS = 3000;
+
+const sleep = ms =>
+  Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, ms);
+
+/** Gives up in the end, since the worker that was to write `file` may have failed. */
+const waitFor = file => {
+  const deadline = Date.now() + PATIENCE_MS;
+  while (!fs.existsSync(file) && Date.now() < deadline) {
+    sleep(2);
+  }
+};
+
 const createTransformer = ({caller}) => {
   const own = babelJest.createTransformer({caller});
   const shared = babelJest.createTransformer({
@@ -20,14 +33,18 @@ const createTransformer = ({caller}) => {
       ...options,
       configString: options.config.rootDir,
     });
-    const entry = path.join(options.config.cacheDirectory, 'phones', key);
+    const folder = path.join(options.config.cacheDirectory, 'both-phones', key);
+    const entry = path.join(folder, 'compiled.json');
+    // Workers meet the same files at the same moment. The one that makes the folder compiles.
+    if (!fs.mkdirSync(folder, {recursive: true})) {
+      waitFor(entry);
+    }
     if (fs.existsSync(entry)) {
       return JSON.parse(fs.readFileSync(entry, 'utf8'));
     }
     const {code, map} = shared.process(source, file, options);
     // Renamed into place, so that no other worker reads half of it.
     const unfinished = `${entry}.${randomUUID()}`;
-    fs.mkdirSync(path.dirname(entry), {recursive: true});
     fs.writeFileSync(unfinished, JSON.stringify({code, map}));
     fs.renameSync(unfinished, entry);
     return {code, map};

@@ -42,4 +42,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 const {disk} = require('./sqlite');
 
+// React records a stack for every element, and Jest would have each a hundred calls deep.
+Error.stackTraceLimit = 10;
+
 afterEach(() => disk.erase());
