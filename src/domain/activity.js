@@ -1,5 +1,5 @@
 // `reviewsByDate` maps each local date that has a review to how many it has.
-import {localDate} from './days';
+import {DAY, localDate} from './days';
 
 /**
  * Days in a row with a review, ending today or yesterday. After a flight west the
@@ -12,14 +12,13 @@ export const streakOf = (reviewsByDate, now) => {
   if (!end) {
     return 0;
   }
-  // Dates parse as UTC, where stepping back a day needs no time zone look-up.
-  const day = new Date(end);
-  let streak = 0;
-  while (reviewsByDate[day.toISOString().slice(0, 10)]) {
-    streak += 1;
-    day.setUTCDate(day.getUTCDate() - 1);
-  }
-  return streak;
+  const dates = Object.keys(reviewsByDate).sort();
+  const last = dates.indexOf(end);
+  // The streak starts at the first date with no gap after it. Dates parse as UTC, whose days are equal.
+  const first = dates.findIndex(
+    (date, at) => Date.parse(end) - Date.parse(date) === (last - at) * DAY,
+  );
+  return last - first + 1;
 };
 
 /** The last `length` days, today last. */

@@ -34,6 +34,20 @@ test('a flight west over the date line can skip a date, which breaks the streak'
   expect(streakOf(reviews, Date.parse(landing))).toBe(1);
 });
 
+test('a streak is as many days as can be counted back', () =>
+  holds(
+    fc.property(
+      fc.uniqueArray(fc.integer({min: 10, max: 28}), {maxLength: 19}),
+      days => {
+        let day = 28;
+        while (days.includes(day)) {
+          day -= 1;
+        }
+        expect(streakOf(inMarch(days), NOW)).toBe(28 - day);
+      },
+    ),
+  ));
+
 test('recent days end today and include days off', () => {
   expect(recentDays(inMarch([20, 27, 29]), 3, NOW)).toEqual([
     {date: '2027-03-27', reviews: 1},
