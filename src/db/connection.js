@@ -1,15 +1,18 @@
 // The one connection and the one queue. expo-sqlite's own transactions do not isolate,
-// so every job waits for the one before it.
+// so a write has the database to itself. Reads share it, and so their trips overlap.
 import {deleteDatabaseAsync, openDatabaseAsync} from 'expo-sqlite';
 import {MIGRATIONS, migrationScript} from './migrations';
 
 export const DATABASE_NAME = 'flashcards.db';
 
 let db;
-let queue = Promise.resolve();
+let lastAlone = Promise.resolve();
+let allJobs = lastAlone;
 
 const commitListeners = new Set();
 const failureListeners = new Set();
+
+const ignore = () => {};
 
 const subscribeTo = listeners => listener => {
   listeners.add(listener);
@@ -22,16 +25,23 @@ export const onCommit = subscribeTo(commitListeners);
 /** Likewise calls `listener(error)` when any job fails. */
 export const onFailure = subscribeTo(failureListeners);
 
-const enqueue = job => {
-  const result = queue.then(job);
-  queue = result.catch(error =>
+const runAfter = (earlier, job) => {
+  const result = earlier.then(job);
+  const ended = result.catch(error =>
     failureListeners.forEach(listener => listener(error)),
   );
+  allJobs = allJobs.then(() => ended).then(ignore);
+  return result;
+};
+
+const runAlone = job => {
+  const result = runAfter(allJobs, job);
+  lastAlone = allJobs;
   return result;
 };
 
 const commit = (job, author) =>
-  enqueue(async () => {
+  runAlone(async () => {
     const result = await job();
     commitListeners.forEach(listener => listener(author));
     return result;
@@ -43,7 +53,8 @@ const bindings = params =>
 
 const withCachedStatements = sqlite => {
   const statements = new Map();
-  const execute = async (sql, job) => {
+  const turns = new Map();
+  const use = async (sql, job) => {
     if (!statements.has(sql)) {
       statements.set(sql, await sqlite.prepareAsync(sql));
     }
@@ -53,9 +64,15 @@ const withCachedStatements = sqlite => {
     } catch (error) {
       // SQLite reports a statement's failure once more on its next reset or on finalizing.
       statements.delete(sql);
-      await statement.finalizeAsync().catch(() => {});
+      await statement.finalizeAsync().catch(ignore);
       throw error;
     }
+  };
+  // A statement has one cursor, so its users take turns.
+  const execute = (sql, job) => {
+    const result = Promise.resolve(turns.get(sql)).then(() => use(sql, job));
+    turns.set(sql, result.then(ignore, ignore));
+    return result;
   };
   const value = (sql, ...params) =>
     execute(sql, async statement => {
@@ -82,12 +99,12 @@ const inTransaction = async job => {
     return result;
   } catch (error) {
     // After some failures, such as a full disk, SQLite has rolled back already.
-    await db.script('ROLLBACK').catch(() => {});
+    await db.script('ROLLBACK').catch(ignore);
     throw error;
   }
 };
 
-export const read = job => enqueue(() => job(db));
+export const read = job => runAfter(lastAlone, () => job(db));
 
 /**
  * Runs `job` as one transaction, which is on disk and announced when the promise resolves.
@@ -122,9 +139,9 @@ export const openDatabase = onUpgrade =>
 
 /** Puts an empty database in place of one that is damaged. SQLite itself discards the old log. */
 export const renewDatabase = async () => {
-  await enqueue(async () => {
+  await runAlone(async () => {
     // Closing reports the damage once more.
-    await db.close().catch(() => {});
+    await db.close().catch(ignore);
     await deleteDatabaseAsync(DATABASE_NAME);
   });
   await openDatabase();

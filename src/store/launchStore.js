@@ -22,9 +22,11 @@ const asProblem = async error => {
 };
 
 const loadFirstScreen = async () => {
-  await useSettingsStore.getState().load();
   // Home's first frame has its counts.
-  const {error} = await runQuery(loadHome);
+  const [{error}] = await Promise.all([
+    runQuery(loadHome),
+    useSettingsStore.getState().load(),
+  ]);
   if (error) {
     throw error;
   }

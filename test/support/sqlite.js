@@ -77,12 +77,19 @@ const prepare = (db, sql) => {
       ]),
     );
   };
+  let cursor;
   return {
     executeAsync: params => guarded(sql, () => statement.run(byPlace(params))),
-    executeForRawResultAsync: async params => ({
-      getAllAsync: () =>
-        guarded(sql, () => statement.raw().all(byPlace(params))),
-    }),
+    executeForRawResultAsync: async params => {
+      const own = (cursor = {});
+      const readAll = () => {
+        if (cursor !== own) {
+          throw new Error('The statement has been run again since');
+        }
+        return statement.raw().all(byPlace(params));
+      };
+      return {getAllAsync: () => guarded(sql, readAll)};
+    },
     finalizeAsync: async () => {},
   };
 };
