@@ -76,7 +76,11 @@ export const SIZE = {
   page: 1040,
 };
 
-export const FONTS = {medium: 'Nunito_500Medium', bold: 'Nunito_700Bold'};
+export const FONTS = {
+  medium: 'Nunito_500Medium',
+  bold: 'Nunito_700Bold',
+  icons: 'ionicons',
+};
 
 export const TYPE = {
   count: {fontFamily: FONTS.bold, fontSize: 48},

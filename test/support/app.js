@@ -1,5 +1,4 @@
 // Drives the whole app through its interface, on a fixed clock.
-import Ionicons from '@expo/vector-icons/Ionicons';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Paths} from 'expo-file-system';
 import {impactAsync} from 'expo-haptics';
@@ -21,8 +20,6 @@ const STORES = [useLaunchStore, useSettingsStore, useToastStore, useVoiceStore];
 
 const appStateListeners = new Set();
 let app;
-
-beforeAll(() => Ionicons.loadFont());
 
 /** Leaves the device as if the app had never run. */
 export const reinstall = () => {

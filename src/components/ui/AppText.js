@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   center: {textAlign: 'center'},
 });
 
-const useTones = themed(colors =>
+export const useTones = themed(colors =>
   StyleSheet.create({
     text: {color: colors.text},
     muted: {color: colors.muted},
@@ -63,6 +63,8 @@ const useTones = themed(colors =>
     danger: {color: colors.danger},
     onFill: {color: colors.onFill},
     card: {color: colors.card},
+    outline: {color: colors.outline},
+    star: {color: colors.star},
   }),
 );
 
