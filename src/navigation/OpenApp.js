@@ -1,10 +1,12 @@
 import {useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
+import {StyleSheet, View} from 'react-native';
 import DoubleTapShield from '../components/ui/DoubleTapShield';
 import Toast from '../components/ui/Toast';
 import {applyAppearance} from '../services/appearance';
 import {reportCrash, setCrashReporting} from '../services/crashReports';
 import {useSettingsStore} from '../store/settingsStore';
+import {noteTouch} from '../store/touches';
 import {watchVoice} from '../store/voiceStore';
 import {useColors} from '../theme';
 import CrashScreen from './CrashScreen';
@@ -26,11 +28,15 @@ const OpenApp = () => {
 
   return (
     <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash}>
-      <Navigation />
+      <View style={styles.app} onTouchStart={noteTouch}>
+        <Navigation />
+      </View>
       <Toast />
       <DoubleTapShield />
     </ErrorBoundary>
   );
 };
+
+const styles = StyleSheet.create({app: {flex: 1}});
 
 export default OpenApp;

@@ -18,10 +18,10 @@ import {makeBackup} from './backups';
 import {useLaunchStore} from './launchStore';
 import {recordSave} from './saves';
 import {isStudying} from './sessionStore';
+import {QUIET_MS, endTouches, whenUntouched} from './touches';
 
 // After a rating's next card has shown, and before that card can be rated.
 const COUNT_AFTER_MS = 250;
-const QUIET_MS = 2000;
 
 // What a snapshot must leave free: a full write-ahead log, and months of study.
 const SPARE_BYTES = 8 * 1024 * 1024;
@@ -32,10 +32,12 @@ const isShortOfRoom = error => ['full', 'refused'].includes(causeOf(error));
 
 const makeRoom = () => pruneSnapshots(true);
 
-/** Other jobs get their turn between its slices. It gives up as soon as `isQuiet()` is false. */
+/** Other jobs and touches go first between its slices. It gives up as soon as `isQuiet()` is false. */
 const takeDailySnapshot = async isQuiet => {
-  const inTurn = job =>
-    read(db => (isQuiet() ? job(db) : Promise.reject(new Disturbed())));
+  const inTurn = async job => {
+    await whenUntouched();
+    return read(db => (isQuiet() ? job(db) : Promise.reject(new Disturbed())));
+  };
   const saves = await inTurn(selectSaves);
   if (
     (await inTurn(selectIsEmpty)) ||
@@ -120,6 +122,7 @@ export const watchOverData = () => {
   const subscription = AppState.addEventListener('change', state => {
     noticeCleared();
     isAway = state === 'background';
+    endTouches();
     snapshotSoon(isAway ? 0 : QUIET_MS);
   });
   snapshotSoon();

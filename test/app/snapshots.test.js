@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {Paths} from 'expo-file-system';
 import {DAY} from '../../src/domain/days';
 import {
@@ -65,6 +65,28 @@ test('none is taken while a card waits, unless the app is put away', async () =>
   expect(await reviewsKept()).toEqual([]);
   await setAppState('background');
   expect(await reviewsKept()).toEqual([1]);
+});
+
+test('none is taken under a moving finger, unless the app is put away', async () => {
+  const keepTouching = async () => {
+    for (let second = 0; second < 5; second++) {
+      fireEvent(screen.getByTestId('tab-home'), 'touchStart');
+      await pass(1000);
+    }
+  };
+  for (const [day, leaveAlone] of [
+    wait,
+    () => setAppState('background'),
+  ].entries()) {
+    await launchOnDay(day);
+    await tap('quick-food');
+    await rate('easy');
+    await tap('leave');
+    await keepTouching();
+    expect(await reviewsKept()).toHaveLength(day);
+    await leaveAlone();
+    expect(await reviewsKept()).toHaveLength(day + 1);
+  }
 });
 
 test('a change made while one is being taken goes first, and is in it', async () => {
