@@ -1,5 +1,6 @@
 // Links own words to the built-in words that they clearly are.
 import {createTwinFinder} from '../domain/twins';
+import {read} from './connection';
 import {WORD, WORDS_WITH_PROGRESS, wordOf} from './words';
 
 let finder = {};
@@ -14,6 +15,9 @@ const loadTwinFinder = async db => {
   }
   return finder.find;
 };
+
+/** Gets the next `linkTwins` ready. */
+export const prepareTwins = () => read(loadTwinFinder).catch(() => {});
 
 /** Renews the twin of each own word that meets `condition`. */
 export const linkTwins = async (db, condition = 'true', ...params) => {

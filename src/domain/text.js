@@ -5,15 +5,20 @@ const LAYOUT_MARKS = /[\u00ad\u061c\u200e\u200f\u202a-\u202e\u2060-\u206f]/g;
 // These shape the letters or emoji beside them, and show nothing alone.
 const ONLY_SHAPING = /^[\ufe0f \u200c\u3164\u200d]+$/;
 
+// Most text is Latin letters with single spaces between, and a file's is cleaned many times over.
+const MAY_NEED_CLEANING = /[^ -~\u00c0-\u017f]|^ | $| {2}/;
+
 /** Text as it is stored: NFC, trimmed, with any run of blanks or control characters as one space. */
 export const cleanText = text =>
-  text
-    .replace(LAYOUT_MARKS, '')
-    .normalize('NFC')
-    // eslint-disable-next-line no-control-regex
-    .replace(/[\s\u0000-\u001f\u007f-\u009f\u200b]+/g, ' ')
-    .replace(ONLY_SHAPING, '')
-    .trim();
+  !MAY_NEED_CLEANING.test(text)
+    ? text
+    : text
+        .replace(LAYOUT_MARKS, '')
+        .normalize('NFC')
+        // eslint-disable-next-line no-control-regex
+        .replace(/[\s\u0000-\u001f\u007f-\u009f\u200b]+/g, ' ')
+        .replace(ONLY_SHAPING, '')
+        .trim();
 
 const foldCase = text => text.toLowerCase().replace(/’/g, "'");
 

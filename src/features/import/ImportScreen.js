@@ -4,9 +4,10 @@ import BusyLine from '../../components/ui/BusyLine';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
+import {prepareTwins} from '../../db/twins';
 import {LIMITS} from '../../domain/import';
 import {pickFile} from '../../services/files/pickFile';
-import {readTable} from '../../services/files/readTable';
+import {prepareToRead, readTable} from '../../services/files/readTable';
 import ImportRefusal from './ImportRefusal';
 import ImportPreview from './ImportPreview';
 import useTarget from './useTarget';
@@ -17,7 +18,10 @@ const ImportScreen = () => {
 
   const handlePick = async () => {
     try {
-      const picked = await pickFile();
+      const picking = pickFile();
+      // These take a moment the first time, which the learner spends choosing.
+      prepareToRead().then(prepareTwins);
+      const picked = await picking;
       if (picked) {
         setState({isBusy: true});
         const read = await readTable(picked).finally(picked.release);

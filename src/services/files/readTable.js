@@ -25,6 +25,10 @@ let bundledVocabulary;
 const loadVocabulary = async () =>
   (bundledVocabulary ??= vocabularyOf(await loadTopics()));
 
+/** Gets ready what most files need. A failure comes up again when a file is read. */
+export const prepareToRead = () =>
+  Promise.allSettled([loadCsvParser(), loadVocabulary()]);
+
 const readText = async bytes => (await loadCsvParser())(decodeText(bytes));
 
 const readWorkbook = async bytes => {
