@@ -6,6 +6,7 @@ import Tappable from '../../components/ui/Tappable';
 import {frontOf} from '../../domain/words';
 import {RADIUS, themed} from '../../theme';
 
+export const LEAST_WIDTH = 140;
 // The cards are all as tall as the tallest.
 const LINES = 2;
 
@@ -39,7 +40,7 @@ const FavouriteCard = ({word}) => {
 const useStyles = themed(colors =>
   StyleSheet.create({
     card: {
-      minWidth: 140,
+      minWidth: LEAST_WIDTH,
       maxWidth: 220,
       minHeight: 92,
       justifyContent: 'center',

@@ -1,16 +1,20 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import Icon from '../../components/ui/Icon';
 import Panel from '../../components/ui/Panel';
+import useHasDrawn from '../../components/hooks/useHasDrawn';
 import useStartStudy from '../../components/hooks/useStartStudy';
 import {FAVOURITES_SCOPE} from '../../domain/scopes';
 import {SIZE} from '../../theme';
-import FavouriteCard from './FavouriteCard';
+import FavouriteCard, {LEAST_WIDTH} from './FavouriteCard';
 import Section from './Section';
 
 const FavouritesStrip = ({words, count}) => {
   const startStudy = useStartStudy();
+  const {width} = useWindowDimensions();
+  // Those out of sight wait for a later frame.
+  const shown = useHasDrawn() ? words.length : Math.ceil(width / LEAST_WIDTH);
   if (count === 0) {
     return (
       <Section title="Favourites">
@@ -42,7 +46,7 @@ const FavouritesStrip = ({words, count}) => {
         showsHorizontalScrollIndicator={false}
         style={styles.strip}
         contentContainerStyle={styles.cards}>
-        {words.map(word => (
+        {words.slice(0, shown).map(word => (
           <FavouriteCard key={word.id} word={word} />
         ))}
       </ScrollView>

@@ -15,13 +15,10 @@ import {useLiveQuery} from '../../store/useLiveQuery';
 import {LIST_LOOK} from '../../theme';
 import ListSources from './ListSources';
 
-const loadListsWithDue = async now => {
-  const [lists, due] = await Promise.all([loadLists(), loadDueByList(now)]);
-  return lists.map(list => ({...list, due: due[list.id]}));
-};
-
 const ListsScreen = ({navigation}) => {
-  const lists = useLiveQuery(loadListsWithDue);
+  const lists = useLiveQuery(loadLists);
+  // Thousands of due cards take a while to count, and the lists do not wait for that.
+  const due = useLiveQuery(lists.data ? loadDueByList : null).data;
   const [menuOpen, setMenuOpen] = useState(false);
   const handleChoose = route => {
     setMenuOpen(false);
@@ -33,7 +30,10 @@ const ListsScreen = ({navigation}) => {
       testID="list-row"
       onPress={() => navigation.navigate('ListEditor', {listId: list.id})}>
       <Bubble {...LIST_LOOK} />
-      <Labelled title={list.name} detail={describeList(list)} />
+      <Labelled
+        title={list.name}
+        detail={describeList({...list, due: due?.[list.id]})}
+      />
       <Icon name="chevron-forward" tone="link" />
     </Panel>
   );

@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import AfterDrawing from '../../components/ui/AfterDrawing';
 import Bubble from '../../components/ui/Bubble';
 import Button from '../../components/ui/Button';
 import Columns from '../../components/ui/Columns';
@@ -60,10 +61,10 @@ const StatsScreen = ({navigation}) => {
             </>
           }
           second={
-            <>
+            <AfterDrawing>
               <LevelsPanel byLevel={data.byLevel} />
               {data.missed.length > 0 && <MissedPanel words={data.missed} />}
-            </>
+            </AfterDrawing>
           }
         />
       )}
