@@ -93,6 +93,7 @@ const WordList = ({
               autoFocus={autoFocus}
               value={text}
               onFocus={() => setIsInUse(true)}
+              onBlur={() => setIsInUse(autoFocus)}
               onChangeText={handleSearch}
             />
           )}
