@@ -7,10 +7,11 @@ const later = deferred(() => import('./laterScreens'));
  * The way to the first card starts up now, rather than under the first tap.
  */
 export const startLater = () => {
-  later.preload();
+  // Not within the work for Home's first frame.
+  setTimeout(later.preload);
   const starting = later.whenLoaded.then(screens => {
     setTimeout(() => screens.Study);
-    setTimeout(() => screens.Topics);
+    setTimeout(() => screens.readTotalsAhead());
     return screens.startUpkeep();
   });
   return () => starting.then(stop => stop());

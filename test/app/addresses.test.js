@@ -12,7 +12,7 @@ const params = {
 };
 
 const routes = Object.keys(screens).filter(
-  name => !['Recovery', 'ReviewReadAhead', 'startUpkeep'].includes(name),
+  name => !/^(Recovery|ReviewReadAhead|[a-z])/.test(name),
 );
 
 test.each(routes)('%s is found at its own address', name => {

@@ -9,10 +9,11 @@ import {topicFill} from '../../theme';
 const TopicTile = ({topic, level, ...totals}) => {
   const navigation = useNavigation();
   // With its plan at hand, the topic's screen draws once, card and all.
-  const readPlan = () => runQuery(planQueryOf(topicScope(topic, level)));
   const handlePress = async () => {
-    await readPlan();
-    navigation.navigate('TopicDetail', {topicId: topic.id});
+    await runQuery(planQueryOf(topicScope(topic, level)));
+    if (navigation.isFocused()) {
+      navigation.navigate('TopicDetail', {topicId: topic.id});
+    }
   };
   return (
     <ProgressTile
@@ -21,7 +22,6 @@ const TopicTile = ({topic, level, ...totals}) => {
       bubble={{icon: topic.icon, fill: topicFill(topic)}}
       noun="word"
       {...totals}
-      onPressIn={readPlan}
       onPress={handlePress}
     />
   );
