@@ -1,6 +1,6 @@
 import {hide as hideSplash} from 'expo-splash-screen';
 import {StatusBar} from 'expo-status-bar';
-import {useEffect} from 'react';
+import {Activity, useEffect} from 'react';
 import {
   SafeAreaProvider,
   initialWindowMetrics,
@@ -26,8 +26,14 @@ const App = () => {
       <SchemeContext value={scheme}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         {!ready && upgrading && <Upgrading />}
-        {ready &&
-          (problem ? <StorageProblem problem={problem} /> : <OpenApp />)}
+        {problem ? (
+          <StorageProblem problem={problem} />
+        ) : (
+          // The navigators are made ready out of sight, while the database opens.
+          <Activity mode={ready ? 'visible' : 'hidden'}>
+            <OpenApp />
+          </Activity>
+        )}
       </SchemeContext>
     </SafeAreaProvider>
   );

@@ -17,6 +17,19 @@
     <link rel="manifest" href="manifest.json" />
     <link rel="apple-touch-icon" href="icon-192.png" />
     <script>
+      // scripts/finishWeb.js calls this, so that the database's thread starts while the app downloads.
+      // expo-sqlite takes no worker from outside, and so is handed this one for the one that it makes.
+      const startDatabaseWorker = address => {
+        const {Worker} = window;
+        const worker = new Worker(address);
+        window.failedWorker = new Promise(resolve =>
+          worker.addEventListener('error', () => resolve(address)),
+        );
+        window.Worker = function () {
+          window.Worker = Worker;
+          return worker;
+        };
+      };
       // The learner's theme, before the first paint.
       try {
         document.documentElement.dataset.theme = localStorage.getItem('theme');

@@ -38,8 +38,8 @@ const links = (pattern, attributes) =>
 
 // The main script would ask for these only once it has run.
 const earlyDownloads = [
+  `<script>startDatabaseWorker('./${matching(WORKER)}')</script>`,
   ...links(/\.ttf$/, 'rel="preload" as="font" crossorigin'),
-  ...links(WORKER, 'rel="prefetch"'),
   ...links(/\.wasm$/, 'rel="prefetch"'),
 ].join('');
 

@@ -3,13 +3,13 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {useColors} from '../theme';
 import Later from './Later';
-import Tabs from './Tabs';
+import Tabs, {NO_HEADER} from './Tabs';
 import useBrowserHistory from './useBrowserHistory';
 
 const Stack = createNativeStackNavigator();
 
 const SCREEN_OPTIONS = {
-  headerShown: false,
+  ...NO_HEADER,
   // From iOS 26 a swipe anywhere would go back, and compete with swiping a row.
   fullScreenGestureEnabled: false,
 };

@@ -1,11 +1,10 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {StyleSheet} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {enableScreens, screensEnabled} from 'react-native-screens';
-import Icon from '../components/ui/Icon';
+import AfterDrawing from '../components/ui/AfterDrawing';
 import {HomeScreen} from '../features/home';
-import {TYPE, useColors} from '../theme';
+import {useLaunchStore} from '../store/launchStore';
 import Later, {ReviewReadAhead} from './Later';
+import TabBar from './TabBar';
 
 // Off by default on the web, where the other tabs would stay within the keyboard's reach.
 if (!screensEnabled()) {
@@ -14,63 +13,29 @@ if (!screensEnabled()) {
 
 const Tab = createBottomTabNavigator();
 
-const BAR_HEIGHT = 58;
+/** Screens draw their own. With no `header`, the navigators would start up theirs all the same. */
+export const NO_HEADER = {headerShown: false, header: () => null};
 
-const optionsOf =
-  icon =>
-  ({route: {name}}) => ({
-    tabBarButtonTestID: `tab-${name.toLowerCase()}`,
-    tabBarAccessibilityLabel: name,
-    tabBarIcon: ({focused}) => (
-      <Icon
-        name={focused ? icon : `${icon}-outline`}
-        tone={focused ? 'link' : 'muted'}
-      />
-    ),
-  });
-
-const Home = props => (
-  <>
-    <HomeScreen {...props} />
-    <ReviewReadAhead />
-  </>
-);
-
-const Tabs = () => {
-  const colors = useColors();
-  const {bottom} = useSafeAreaInsets();
-  return (
-    <Tab.Navigator
-      screenOptions={{
-        headerShown: false,
-        tabBarInactiveTintColor: colors.muted,
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: styles.label,
-        tabBarStyle: {height: BAR_HEIGHT + bottom},
-      }}>
-      <Tab.Screen name="Home" component={Home} options={optionsOf('home')} />
-      <Tab.Screen name="Topics" component={Later} options={optionsOf('grid')} />
-      <Tab.Screen
-        name="Lists"
-        component={Later}
-        options={optionsOf('albums')}
-      />
-      <Tab.Screen
-        name="Stats"
-        component={Later}
-        options={optionsOf('bar-chart')}
-      />
-      <Tab.Screen
-        name="Settings"
-        component={Later}
-        options={optionsOf('settings')}
-      />
-    </Tab.Navigator>
+const Home = props =>
+  useLaunchStore(state => state.ready) && (
+    <>
+      <HomeScreen {...props} />
+      <AfterDrawing>
+        <ReviewReadAhead />
+      </AfterDrawing>
+    </>
   );
-};
 
-const styles = StyleSheet.create({
-  label: {...TYPE.tab, fontWeight: 'normal'},
-});
+const renderTabBar = props => <TabBar {...props} />;
+
+const Tabs = () => (
+  <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
+    <Tab.Screen name="Home" component={Home} />
+    <Tab.Screen name="Topics" component={Later} />
+    <Tab.Screen name="Lists" component={Later} />
+    <Tab.Screen name="Stats" component={Later} />
+    <Tab.Screen name="Settings" component={Later} />
+  </Tab.Navigator>
+);
 
 export default Tabs;

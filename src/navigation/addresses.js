@@ -39,10 +39,15 @@ export const TABS = Object.keys(TAB_PATHS);
 
 export const HOME = {name: 'Home'};
 
-export const addressOf = place => getPathFromState({routes: [place]}, CONFIG);
+// Most launches are at Home, and need not wait for the paths to be parsed.
+export const addressOf = place =>
+  place.name === HOME.name ? '/' : getPathFromState({routes: [place]}, CONFIG);
 
 /** The place at an address, or Home if there is none. */
 export const placeAt = address => {
+  if (!address) {
+    return HOME;
+  }
   try {
     const [{name, params}] = getStateFromPath(address, CONFIG).routes;
     return {name, params};

@@ -86,11 +86,12 @@ const follow = trail => {
   }
 };
 
+let hasStarted = false;
+
 // The navigator starts a second time only after a crash, and then carries on from Home.
 const startingState = () => {
-  const isRestart = Boolean(shown);
   const trail = withoutFinished(arrive(0));
-  return stateOf(isRestart ? [HOME] : trail);
+  return stateOf(hasStarted ? [HOME] : trail);
 };
 
 /** Returns props for the NavigationContainer. */
@@ -99,6 +100,7 @@ const useBrowserHistory = () => {
   const [initialState] = useState(startingState);
 
   useEffect(() => {
+    hasStarted = true;
     /** Whether the app goes to `trail`. An open dialog closes instead, and a form may ask first. */
     const show = trail => {
       if (openDialogs.size > 0) {

@@ -11,21 +11,11 @@ export const keepStorage = () => {
   navigator.storage.persist().catch(() => {});
 };
 
-/**
- * Rejects if the database's worker does not load. expo-sqlite neither listens for that nor hands
- * its worker out, and would wait for ever.
- */
-export const workerFailure = () =>
-  new Promise((resolve, reject) => {
-    window.Worker = class extends Worker {
-      constructor(url, options) {
-        super(url, options);
-        this.addEventListener('error', () =>
-          reject(new Error(`Loading module ${url} failed.`)),
-        );
-      }
-    };
-  });
+/** Rejects if the worker that public/index.html starts does not load. expo-sqlite would wait for ever. */
+export const workerFailure = async () => {
+  const address = await (window.failedWorker ?? never());
+  throw new Error(`Loading module ${address} failed.`);
+};
 
 /**
  * Whether the database failed to open, for `cause`, because another tab has it. The worker of a page
