@@ -1,7 +1,7 @@
 import {checkRoom} from './room';
 
 // Lets the first taps after launch have the network and the processor.
-const DELAY_MS = 2000;
+const DELAY_MS = 4000;
 
 /** The app's files, those of a next release beside them, and years of study. */
 const ROOM_BYTES = 24 * 1024 * 1024;
@@ -16,9 +16,18 @@ const register = async () => {
   }
 };
 
-/** Has the service worker of scripts/finishWeb.js store the app. The next launch retries a failure. */
-export const keepAppOffline = () => {
+/**
+ * Has the service worker of scripts/finishWeb.js store the app.
+ * It starts once `whenIdle()` has resolved, and the next launch retries a failure.
+ */
+export const keepAppOffline = whenIdle => {
   if (!__DEV__) {
-    setTimeout(() => register().catch(() => {}), DELAY_MS);
+    setTimeout(
+      () =>
+        whenIdle()
+          .then(register)
+          .catch(() => {}),
+      DELAY_MS,
+    );
   }
 };

@@ -6,6 +6,7 @@ import {keepAppOffline} from '../services/offline';
 import {useLaunchStore} from './launchStore';
 import {watchOverData} from './safekeeping';
 import {useSettingsStore} from './settingsStore';
+import {whenUntouched} from './touches';
 
 /** Stores the built-in words, unless the loaded settings say that they are up to date. */
 export const syncContent = async () => {
@@ -19,8 +20,9 @@ export const syncContent = async () => {
  * the offline copy of the app takes only the room that they leave.
  */
 export const startUpkeep = () => {
-  syncContent().then(keepAppOffline, error =>
-    useLaunchStore.setState({problem: causeOf(error)}),
+  syncContent().then(
+    () => keepAppOffline(whenUntouched),
+    error => useLaunchStore.setState({problem: causeOf(error)}),
   );
   return watchOverData();
 };
