@@ -15,6 +15,12 @@ const UNANSWERED = {flipped: false, typed: '', verdict: null};
 
 const viewOf = plan => ({session: plan.session, card: currentCardOf(plan)});
 
+/** The card of a queue's `entry`, or null where its word is gone. */
+const loadCard = async (session, entry) => {
+  const word = await loadWord(entry[0], Date.now());
+  return word && modeOf(session).cardFor(word, entry, session);
+};
+
 const isSameCard = (a, b) => a?.word.id === b?.word.id && a?.kind === b?.kind;
 
 const running = new Set();
@@ -51,26 +57,29 @@ export const createSessionStore = (firstPlan, firstFlipped = false) =>
 
     // The next card is read while the learner thinks, so that a rating waits for its write alone.
     const readAhead = () => {
-      const [current, next] = get().session.queue;
+      const {session} = get();
+      const [current, next] = session.queue;
       if (next && next[0] !== current[0] && next !== upcoming.entry) {
-        const word = loadWord(next[0], Date.now()).catch(() => null);
-        upcoming = {entry: next, word};
+        upcoming = {
+          entry: next,
+          card: loadCard(session, next).catch(() => null),
+        };
       }
     };
 
     /** The view of a session's current card, passing over any whose word is gone. */
     const loadView = async session => {
       const [entry] = session.queue;
-      const {entry: readEntry, word: readWord} = upcoming;
+      const {entry: readEntry, card: readCard} = upcoming;
       upcoming = {};
       if (!entry) {
         return {session, card: null};
       }
-      const word =
-        (entry === readEntry && (await readWord)) ||
-        (await loadWord(entry[0], Date.now()));
-      return word
-        ? viewOf({session, word})
+      const card =
+        (entry === readEntry && (await readCard)) ||
+        (await loadCard(session, entry));
+      return card
+        ? {session, card}
         : loadView(withStep(session, {action: 'drop', cards: [entry]}));
     };
 
