@@ -4,7 +4,7 @@
 // A trail is the open tab and then the screens stacked on it. Each entry of the history holds its
 // `index` and its `trail`, and comes just after the entry of that trail less its last screen.
 import {useNavigationContainerRef} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect, useLayoutEffect, useState} from 'react';
 import {openDialogs} from '../store/dialogs';
 import {HOME, TABS, addressOf, placeAt} from './addresses';
 
@@ -55,18 +55,24 @@ const record = (method, index, trail) => {
   history[method](shown, '', location.pathname + location.search + hash);
 };
 
-/** The trail of the entry that the browser is at. An address from outside becomes the entry `index`. */
-const arrive = index => {
+/** The trail of the entry that the browser is at. */
+const currentTrail = () => {
   if (history.state?.trail) {
-    shown = history.state;
-    return shown.trail;
+    return history.state.trail;
   }
   const address = location.hash.slice(1);
   const {name, params} = placeAt(address);
-  const trail = TABS.includes(name)
-    ? [{name}]
-    : [HOME, {key: address, name, params}];
-  record('replaceState', index, trail.slice(0, 1));
+  return TABS.includes(name) ? [{name}] : [HOME, {key: address, name, params}];
+};
+
+/** Takes up that entry, and returns its trail. An address from outside becomes the entry `index`. */
+const arrive = index => {
+  const trail = currentTrail();
+  if (history.state?.trail) {
+    shown = history.state;
+  } else {
+    record('replaceState', index, trail.slice(0, 1));
+  }
   return trail;
 };
 
@@ -86,21 +92,21 @@ const follow = trail => {
   }
 };
 
-let hasStarted = false;
-
-// The navigator starts a second time only after a crash, and then carries on from Home.
-const startingState = () => {
-  const trail = withoutFinished(arrive(0));
-  return stateOf(hasStarted ? [HOME] : trail);
-};
+// The navigator shows a second time only after a crash, and then carries on from Home.
+const startingState = () =>
+  stateOf(shown ? [HOME] : withoutFinished(currentTrail()));
 
 /** Returns props for the NavigationContainer. */
 const useBrowserHistory = () => {
   const ref = useNavigationContainerRef();
   const [initialState] = useState(startingState);
 
+  // The address stays as it is until the navigator shows, which it may never do.
+  useLayoutEffect(() => {
+    arrive(0);
+  }, []);
+
   useEffect(() => {
-    hasStarted = true;
     /** Whether the app goes to `trail`. An open dialog closes instead, and a form may ask first. */
     const show = trail => {
       if (openDialogs.size > 0) {
