@@ -2,6 +2,7 @@
 // so a write has the database to itself. Reads share it, and so their trips overlap.
 import {deleteDatabaseAsync, openDatabaseAsync} from 'expo-sqlite';
 import {MIGRATIONS, migrationScript} from './migrations';
+import {withCachedStatements} from './statements';
 
 export const DATABASE_NAME = 'flashcards.db';
 
@@ -46,50 +47,6 @@ const commit = (job, author) =>
     commitListeners.forEach(listener => listener(author));
     return result;
   });
-
-/** Parameters are given one by one, or as a single object of `$names`. */
-const bindings = params =>
-  params[0] && typeof params[0] === 'object' ? params[0] : params;
-
-const withCachedStatements = sqlite => {
-  const statements = new Map();
-  const turns = new Map();
-  const use = async (sql, job) => {
-    if (!statements.has(sql)) {
-      statements.set(sql, await sqlite.prepareAsync(sql));
-    }
-    const statement = statements.get(sql);
-    try {
-      return await job(statement);
-    } catch (error) {
-      // SQLite reports a statement's failure once more on its next reset or on finalizing.
-      statements.delete(sql);
-      await statement.finalizeAsync().catch(ignore);
-      throw error;
-    }
-  };
-  // A statement has one cursor, so its users take turns.
-  const execute = (sql, job) => {
-    const result = Promise.resolve(turns.get(sql)).then(() => use(sql, job));
-    turns.set(sql, result.then(ignore, ignore));
-    return result;
-  };
-  const value = (sql, ...params) =>
-    execute(sql, async statement => {
-      const result = await statement.executeForRawResultAsync(bindings(params));
-      const [row] = await result.getAllAsync();
-      return row?.[0] ?? null;
-    });
-  return {
-    close: () => sqlite.closeAsync(),
-    script: sql => sqlite.execAsync(sql),
-    run: (sql, ...params) =>
-      execute(sql, statement => statement.executeAsync(bindings(params))),
-    value,
-    /** Runs a query that selects one JSON value, which crosses to JavaScript far faster than rows. */
-    json: async (...query) => JSON.parse(await value(...query)),
-  };
-};
 
 const inTransaction = async job => {
   await db.script('BEGIN IMMEDIATE');

@@ -94,36 +94,15 @@ const prepare = (db, sql) => {
   };
 };
 
-const openInMemory = () => {
-  const db = new Database(':memory:');
-  db.pragma('foreign_keys = OFF');
-  return {
-    execAsync: sql => guarded(sql, () => db.exec(sql)),
-    closeAsync: async () => db.close(),
-    getFirstAsync: (sql, params) =>
-      guarded(sql, () => {
-        const statement = db.prepare(numbered(sql).text);
-        const byPlace = Object.fromEntries(
-          params.map((value, index) => [index + 1, bindable(value)]),
-        );
-        if (statement.reader) {
-          return statement.get(byPlace) ?? null;
-        }
-        statement.run(byPlace);
-        return null;
-      }),
-  };
+const openFile = () => {
+  disk.close();
+  fs.mkdirSync(folder, {recursive: true});
+  return (disk.db = new Database(disk.file));
 };
 
 const openDatabaseAsync = async name => {
-  if (name === ':memory:') {
-    return openInMemory();
-  }
-  disk.close();
-  fs.mkdirSync(folder, {recursive: true});
-  const db = new Database(disk.file);
+  const db = name === ':memory:' ? new Database(name) : openFile();
   db.pragma('foreign_keys = OFF');
-  disk.db = db;
   return {
     execAsync: sql => guarded(sql, () => db.exec(sql)),
     closeAsync: async () => db.close(),

@@ -1,23 +1,17 @@
 import {openDatabaseAsync} from 'expo-sqlite';
 import {migrationScript} from '../migrations';
+import {withCachedStatements} from '../statements';
 
 /** Runs `job(db)` on a new database in memory, which is then thrown away. */
 export const inScratchDatabase = async job => {
-  const sqlite = await openDatabaseAsync(':memory:');
-  const value = async (sql, ...params) =>
-    Object.values((await sqlite.getFirstAsync(sql, params)) ?? {})[0] ?? null;
+  const db = withCachedStatements(await openDatabaseAsync(':memory:'));
   try {
-    await sqlite.execAsync(
+    await db.script(
       `PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY; BEGIN; ${migrationScript(0)}`,
     );
-    await job({
-      script: sql => sqlite.execAsync(sql),
-      run: value,
-      value,
-      json: async (...query) => JSON.parse(await value(...query)),
-    });
-    await sqlite.execAsync('COMMIT');
+    await job(db);
+    await db.script('COMMIT');
   } finally {
-    await sqlite.closeAsync();
+    await db.close();
   }
 };
