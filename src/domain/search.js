@@ -58,6 +58,15 @@ const formsSpelt = (word, key) => {
   return {forms: [], skipped: leading + 1};
 };
 
+/** A form typed without its pronouns, with them: "ce ne andremo". */
+const formsCompleting = (word, key) => {
+  const forms = formsOf(word).filter(
+    form => coreOf(keyOf(form.text)) === coreOf(key),
+  );
+  const shown = forms.find(form => keyOf(form.text).endsWith(key)) ?? forms[0];
+  return forms.filter(form => form.text === shown.text);
+};
+
 /** "andremo: futuro of andare", where `query` is a form of `word` other than its term. */
 export const describeMatch = (word, query) => {
   const key = keyOf(query);
@@ -65,11 +74,7 @@ export const describeMatch = (word, query) => {
     return null;
   }
   const spelt = formsSpelt(word, key).forms.filter(form => !form.bare);
-  // A form typed without its pronouns is shown with them: "ce ne andremo".
-  const forms =
-    spelt.length > 0
-      ? spelt
-      : formsOf(word).filter(form => coreOf(keyOf(form.text)) === coreOf(key));
+  const forms = spelt.length > 0 ? spelt : formsCompleting(word, key);
   const labels = new Set(forms.map(form => form.label));
   if (labels.size > 1) {
     labels.delete('form');

@@ -12,7 +12,7 @@ export const plainOf = text =>
 const LEADING = new RegExp(
   `^(?:(?:${[
     'che|non|io|tu|lui|lei|noi|voi|loro',
-    '[mtscv][ie]|ne|gli|gliel[oaie]?|l[oaie]?|il|i|un[oa]?',
+    '[mtscv][ie]|ne|gli|gliel[oaie]?|l[oaie]?|il|i|un[oa]?|the',
     'ho|hai|ha|abbiamo|avete|hanno|avev(?:[oia]|amo|ate|ano)',
     'sono|sei|e|siamo|siete|er(?:[oia]|avamo|avate|ano)',
     'st(?:o|ai|a|iamo|ate|anno)',

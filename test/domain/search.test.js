@@ -43,6 +43,8 @@ test.each([
   ['caffe', 'caffè'],
   ['scontr', 'scontrino'],
   ['like', 'piacere'],
+  ['the cat', 'gatto'],
+  ['the day after tomorrow', 'dopodomani'],
   ['eat', 'mangiare'],
   [' To Go ', 'andare'],
 ])('a search for "%s" finds %s first', (query, term, note = null) => {
@@ -50,11 +52,13 @@ test.each([
   expect([found.term, describeMatch(found, query)]).toEqual([term, note]);
 });
 
-test('a form typed without its pronouns is shown with them', () => {
+test.each([
+  ['andremo', 'ce ne andremo: futuro'],
+  ['sono andata', 'me ne sono andata: passato prossimo'],
+  ['ero andata', 'me ne ero andata: trapassato'],
+])('"%s", typed without its pronouns, is shown as "%s"', (query, note) => {
   const leave = words.find(word => word.term === 'andarsene');
-  expect(describeMatch(leave, 'andremo')).toBe(
-    'ce ne andremo: futuro of andarsene',
-  );
+  expect(describeMatch(leave, query)).toBe(`${note} of andarsene`);
 });
 
 test('every form of every word finds it', () => {
