@@ -173,6 +173,10 @@ describe('progress', () => {
       'essere',
       '0/1',
     ]);
+    await tap('leave', 'tab-home', 'continue-session');
+    await rate('good', 'again');
+    await tap('leave', 'tab-stats');
+    expect(textOf('missed-word')).toMatch(/^essere.*twice$/);
   });
 
   test('the list studied last is a quick start, and its row shows what is due', async () => {

@@ -9,6 +9,8 @@ import {MISSED_SCOPE} from '../../domain/scopes';
 import {countOf} from '../../domain/text';
 import {frontOf} from '../../domain/words';
 
+const TIMES = {1: 'once', 2: 'twice'};
+
 const MissedPanel = ({words}) => {
   const startStudy = useStartStudy();
   return (
@@ -22,7 +24,7 @@ const MissedPanel = ({words}) => {
             detail={word.translation}
           />
           <AppText variant="caption" tone="muted" style={styles.misses}>
-            {word.misses === 1 ? 'once' : countOf(word.misses, 'time')}
+            {TIMES[word.misses] ?? countOf(word.misses, 'time')}
           </AppText>
         </Row>
       ))}
