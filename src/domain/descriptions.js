@@ -1,21 +1,31 @@
-import {describeDue} from './days';
+import {describeDue, startOfDay} from './days';
 import {positionOf} from './session';
 import {countOf, formatCount} from './text';
 
+/** When the next review is. Recall cards begin or wait day by day, so no date foretells them. */
+export const describeNextReview = (nextDueAt, now, hasRecall) =>
+  hasRecall && nextDueAt >= startOfDay(now, 2)
+    ? `Next review ${describeDue(nextDueAt, now)}, or sooner for recall cards`
+    : `Next review ${describeDue(nextDueAt, now)}`;
+
 /** What is coming, from the counts on Home: "3 more in 10 min · 12 tomorrow". */
-export const describeOutlook = (counts, now) => {
+export const describeOutlook = (counts, now, hasRecall) => {
   const {due, laterToday, lastDueToday, tomorrow, nextDueAt} = counts;
+  const nextDay = `${formatCount(tomorrow)} tomorrow`;
   const soon = [
     laterToday > 0 &&
       `${formatCount(laterToday)} more ${describeDue(lastDueToday, now)}`,
-    tomorrow > 0 && `${formatCount(tomorrow)} tomorrow`,
+    tomorrow > 0 &&
+      (hasRecall
+        ? `About ${nextDay}, plus any new recall cards`
+        : nextDay),
   ].filter(Boolean);
   if (soon.length > 0) {
     return soon.join(' · ');
   }
   return nextDueAt === null || due > 0
     ? null
-    : `Next review ${describeDue(nextDueAt, now)}`;
+    : describeNextReview(nextDueAt, now, hasRecall);
 };
 
 /** Why a scope has nothing to study, and when it next will. */

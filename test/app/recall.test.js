@@ -139,6 +139,24 @@ test('a topic tells its new recall cards from those that are due, as its tile do
   );
 });
 
+test('what is coming allows for the recall cards that tomorrow may bring', async () => {
+  await launchWithProgress({});
+  await tap('tab-settings', 'recallOn', 'tab-home', 'review-now');
+  await rate('good');
+  expect(textOf('next-review')).toBe(
+    'Next review in 3 days, or sooner for recall cards.',
+  );
+  await tap('next-step');
+  await rate('good');
+  await tap('leave');
+  expect(
+    screen.getByText('About 1 tomorrow, plus any new recall cards'),
+  ).toBeVisible();
+  jest.setSystemTime(NOW + DAY);
+  await launch();
+  expect(textOf('due-count')).toBe('2');
+});
+
 test('Word detail shows each card that has begun, and a reset covers them all', async () => {
   await launchKnowing();
   await tap('review-now');

@@ -8,10 +8,11 @@ import Row from '../../components/ui/Row';
 import useStartStudy from '../../components/hooks/useStartStudy';
 import {describeOutlook} from '../../domain/descriptions';
 import {DUE_SCOPE} from '../../domain/scopes';
+import {useIsKindActive} from '../../store/settingsStore';
 
 const DuePanel = ({counts, allowance, now}) => {
   const startStudy = useStartStudy();
-  const outlook = describeOutlook(counts, now);
+  const outlook = describeOutlook(counts, now, useIsKindActive('recall'));
   if (counts.due === 0) {
     return (
       <Panel row>

@@ -3,7 +3,7 @@ import {loadCandidates} from '../../db/candidates';
 import {loadHasSettledWord} from '../../db/progress';
 import {loadWords} from '../../db/words';
 import {KINDS} from '../../domain/cards';
-import {describeDue} from '../../domain/days';
+import {describeNextReview} from '../../domain/descriptions';
 import {planStudy} from '../../domain/planning';
 import {chosenScope, topicScope} from '../../domain/scopes';
 import {countOf, formatCount} from '../../domain/text';
@@ -18,6 +18,9 @@ const describeLap = ({passed, practice: {doneBefore, total}}) =>
     ? `${formatCount(doneBefore + passed)} of ${countOf(total, 'word')} right so far. `
     : '';
 
+const hasRecall = () =>
+  useSettingsStore.getState().activeKinds.includes('recall');
+
 const outlookOf = (session, {due, nextDueAt}, now) => {
   if (session.practice) {
     return `${describeLap(session)}Practice changes no review dates.`;
@@ -27,7 +30,7 @@ const outlookOf = (session, {due, nextDueAt}, now) => {
   }
   return nextDueAt === null
     ? null
-    : `Next review ${describeDue(nextDueAt, now)}.`;
+    : `${describeNextReview(nextDueAt, now, hasRecall())}.`;
 };
 
 /** The first of `scopes` with new cards to learn today, as {scope, count}. */
@@ -41,14 +44,10 @@ const findNewCards = async (scopes, now) => {
   return null;
 };
 
-const canOfferRecall = async now => {
-  const {recallOffered, activeKinds} = useSettingsStore.getState();
-  return (
-    !recallOffered &&
-    !activeKinds.includes('recall') &&
-    loadHasSettledWord(KINDS.recall.followsMeaning, now)
-  );
-};
+const canOfferRecall = async now =>
+  !useSettingsStore.getState().recallOffered &&
+  !hasRecall() &&
+  loadHasSettledWord(KINDS.recall.followsMeaning, now);
 
 /** What the summary shows beyond its counts, and what there is to do next. */
 export const loadEnding = async (session, summary, now) => {
