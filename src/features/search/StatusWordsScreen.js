@@ -11,7 +11,7 @@ import {useLiveQuery} from '../../store/useLiveQuery';
 import {TOTAL_LOOKS} from '../../theme';
 
 const MEANINGS = {
-  mastered: `A word is learned once it can wait ${MASTERED_DAYS} days or more for its next review, or when you mark it mastered. That takes about a month of right answers.`,
+  mastered: `A word is learned once it can wait ${MASTERED_DAYS} days or more for its next review, which takes about a month of right answers. Marking it mastered counts too.`,
   learning: `These words are started, and still come back in under ${MASTERED_DAYS} days. Each right answer lengthens the wait.`,
 };
 
