@@ -129,3 +129,15 @@ test('the chart shows every day’s figure and an axis, none over another', asyn
     expect(frame.right).toBeLessThan(WIDTH);
   }
 });
+
+test('Home and Settings use the room of an upright tablet', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({width: 820, height: 1180});
+  await app.launch();
+  const tile = await app.see('quick-food').boundingBox();
+  expect(tile.y + tile.height).toBeGreaterThan(1180 / 2);
+  await app.tap('tab-settings');
+  await expect(app.see('reset-all')).toBeInViewport({ratio: 1});
+});

@@ -1,10 +1,6 @@
-import {
-  Platform,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
+import {Platform, Pressable, StyleSheet} from 'react-native';
 import {RADIUS, SIZE, themed} from '../../theme';
+import useIsTablet from '../hooks/useIsTablet';
 import {LargeType} from '../ui/AppText';
 
 /**
@@ -12,9 +8,9 @@ import {LargeType} from '../ui/AppText';
  * keyboards and screen readers use the one under it.
  */
 const CardSurface = ({style, ...props}) => {
-  const {width, height} = useWindowDimensions();
+  const isTablet = useIsTablet();
   return (
-    <LargeType value={Math.min(width, height) >= SIZE.card}>
+    <LargeType value={isTablet}>
       <Pressable
         accessible={false}
         tabIndex={-1}

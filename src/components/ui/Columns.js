@@ -1,10 +1,10 @@
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {SIZE} from '../../theme';
 
-/** Two groups of panels: side by side where the screen is wide, and else one under the other. */
-const Columns = ({first, second, gap = 12}) => {
+/** Two groups of panels: side by side where the screen is wide, unless `stacked`, and else one under the other. */
+const Columns = ({first, second, gap = 12, stacked}) => {
   const {width, fontScale} = useWindowDimensions();
-  const isWide = width >= SIZE.twoColumns * fontScale;
+  const isWide = !stacked && width >= SIZE.twoColumns * fontScale;
   const column = [{gap}, isWide && styles.column];
   return (
     <View style={[{gap}, isWide && styles.columns]}>

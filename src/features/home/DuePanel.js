@@ -1,5 +1,6 @@
+import {useContext} from 'react';
 import {StyleSheet} from 'react-native';
-import AppText from '../../components/ui/AppText';
+import AppText, {LargeType} from '../../components/ui/AppText';
 import Bubble from '../../components/ui/Bubble';
 import Button from '../../components/ui/Button';
 import Labelled from '../../components/ui/Labelled';
@@ -12,11 +13,12 @@ import {useIsKindActive} from '../../store/settingsStore';
 
 const DuePanel = ({counts, allowance, now}) => {
   const startStudy = useStartStudy();
+  const isLarge = useContext(LargeType);
   const outlook = describeOutlook(counts, now, useIsKindActive('recall'));
   if (counts.due === 0) {
     return (
-      <Panel row>
-        <Bubble icon="checkmark" fill="green" />
+      <Panel row style={isLarge && styles.large}>
+        <Bubble icon="checkmark" fill="green" size={isLarge ? 72 : 48} />
         <Labelled
           title="Nothing due – start a topic"
           detail={outlook ?? 'Words you study come back here for review.'}
@@ -29,7 +31,7 @@ const DuePanel = ({counts, allowance, now}) => {
     );
   }
   return (
-    <Panel>
+    <Panel style={isLarge && styles.large}>
       <Row gap={14}>
         <AppText
           testID="due-count"
@@ -57,6 +59,9 @@ const DuePanel = ({counts, allowance, now}) => {
   );
 };
 
-const styles = StyleSheet.create({count: {flexShrink: 0, paddingLeft: 4}});
+const styles = StyleSheet.create({
+  count: {flexShrink: 0, paddingLeft: 4},
+  large: {gap: 24, padding: 24, paddingVertical: 36},
+});
 
 export default DuePanel;

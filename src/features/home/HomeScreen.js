@@ -1,4 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import useIsTablet from '../../components/hooks/useIsTablet';
+import {LargeType} from '../../components/ui/AppText';
 import Columns from '../../components/ui/Columns';
 import IconButton from '../../components/ui/IconButton';
 import QueryFallback from '../../components/ui/QueryFallback';
@@ -16,6 +18,9 @@ import Totals from './Totals';
 const HomeScreen = ({navigation}) => {
   const home = useLiveQuery(loadHome);
   const {data} = home;
+  const {width, height} = useWindowDimensions();
+  const isTablet = useIsTablet();
+  const gap = isTablet ? 32 : 20;
   return (
     <Screen
       title="Ciao!"
@@ -33,26 +38,29 @@ const HomeScreen = ({navigation}) => {
         </>
       }>
       {data ? (
-        <View style={styles.sections}>
-          <Columns
-            gap={20}
-            first={
-              <View style={styles.today}>
-                {data.unfinished && (
-                  <ContinuePanel unfinished={data.unfinished} />
-                )}
-                <DuePanel {...data} />
-                <Totals counts={data.counts} />
-              </View>
-            }
-            second={<QuickStarts {...data} />}
-          />
-          <FavouritesStrip
-            words={data.favourites}
-            count={data.favouriteCount}
-          />
-          <BackupOffer counts={data.counts} now={data.now} />
-        </View>
+        <LargeType value={isTablet}>
+          <View style={{gap}}>
+            <Columns
+              gap={gap}
+              stacked={height > width}
+              first={
+                <View style={styles.today}>
+                  {data.unfinished && (
+                    <ContinuePanel unfinished={data.unfinished} />
+                  )}
+                  <DuePanel {...data} />
+                  <Totals counts={data.counts} />
+                </View>
+              }
+              second={<QuickStarts {...data} />}
+            />
+            <FavouritesStrip
+              words={data.favourites}
+              count={data.favouriteCount}
+            />
+            <BackupOffer counts={data.counts} now={data.now} />
+          </View>
+        </LargeType>
       ) : (
         <QueryFallback {...home} />
       )}
@@ -60,9 +68,6 @@ const HomeScreen = ({navigation}) => {
   );
 };
 
-const styles = StyleSheet.create({
-  sections: {gap: 20},
-  today: {gap: 10},
-});
+const styles = StyleSheet.create({today: {gap: 10}});
 
 export default HomeScreen;

@@ -1,5 +1,6 @@
+import {useContext} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import AppText from '../../components/ui/AppText';
+import AppText, {LargeType} from '../../components/ui/AppText';
 import Bubble from '../../components/ui/Bubble';
 import Panel from '../../components/ui/Panel';
 import Row from '../../components/ui/Row';
@@ -25,6 +26,7 @@ const QuickStarts = ({recentIds, recentList, ...today}) => {
   const level = useSettingsStore(state => state.levelFilter);
   const startStudy = useStartStudy();
   const {fontScale} = useWindowDimensions();
+  const isLarge = useContext(LargeType);
   const starts = suggestedTopics(recentIds).map(topic => ({
     ...topic,
     fill: topicFill(topic),
@@ -54,9 +56,13 @@ const QuickStarts = ({recentIds, recentList, ...today}) => {
             key={id}
             testID={`quick-${id}`}
             aria-label={`Study ${name}`}
-            style={[styles.tile, {flexBasis: 86 * fontScale}]}
+            style={[
+              styles.tile,
+              isLarge && styles.large,
+              {flexBasis: 86 * fontScale},
+            ]}
             onPress={() => startStudy(scope)}>
-            <Bubble icon={icon} fill={fill} size={56} />
+            <Bubble icon={icon} fill={fill} size={isLarge ? 96 : 56} />
             <AppText bold center numberOfLines={2}>
               {name}
             </AppText>
@@ -70,6 +76,7 @@ const QuickStarts = ({recentIds, recentList, ...today}) => {
 const styles = StyleSheet.create({
   tiles: {alignItems: 'stretch'},
   tile: {flexGrow: 1, alignItems: 'center', gap: 8, paddingHorizontal: 4},
+  large: {gap: 16, paddingVertical: 44},
 });
 
 export default QuickStarts;

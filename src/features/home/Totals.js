@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import {useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/ui/AppText';
+import AppText, {LargeType} from '../../components/ui/AppText';
 import Bubble from '../../components/ui/Bubble';
 import Panel from '../../components/ui/Panel';
 import Row from '../../components/ui/Row';
@@ -8,14 +9,15 @@ import {TOTAL_LOOKS} from '../../theme';
 
 const Total = ({status, counts, testID}) => {
   const navigation = useNavigation();
+  const isLarge = useContext(LargeType);
   const {label, icon, fill} = TOTAL_LOOKS[status];
   return (
     <Panel
       row
       testID={`open-${status}`}
-      style={styles.total}
+      style={[styles.total, isLarge && styles.large]}
       onPress={() => navigation.navigate('StatusWords', {status})}>
-      <Bubble icon={icon} fill={fill} size={36} />
+      <Bubble icon={icon} fill={fill} size={isLarge ? 56 : 36} />
       <View>
         <AppText variant="title" testID={testID}>
           {counts[status]}
@@ -37,6 +39,7 @@ const Totals = ({counts}) => (
 
 const styles = StyleSheet.create({
   total: {flexGrow: 1, minWidth: '48%', gap: 8, padding: 10, paddingLeft: 12},
+  large: {gap: 16, paddingVertical: 28, paddingLeft: 24},
 });
 
 export default Totals;
