@@ -24,26 +24,22 @@ const StatusWordsScreen = ({route}) => {
   const {label, icon, fill} = TOTAL_LOOKS[status];
   return (
     <Screen title={label} fixed>
-      <WordList
-        words={words.data}
-        header={
-          words.data?.length > 0 && (
-            <AppText tone="muted">{MEANINGS[status]}</AppText>
-          )
-        }
-        empty={
-          words.data ? (
-            <EmptyState
-              icon={icon}
-              fill={fill}
-              title="No words here yet"
-              message={MEANINGS[status]}
-            />
-          ) : (
-            <QueryFallback {...words} />
-          )
-        }
-      />
+      {words.data?.length === 0 ? (
+        <EmptyState
+          icon={icon}
+          fill={fill}
+          title="No words here yet"
+          message={MEANINGS[status]}
+        />
+      ) : (
+        <WordList
+          words={words.data}
+          header={
+            words.data && <AppText tone="muted">{MEANINGS[status]}</AppText>
+          }
+          empty={<QueryFallback {...words} />}
+        />
+      )}
     </Screen>
   );
 };
