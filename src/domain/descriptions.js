@@ -16,9 +16,7 @@ export const describeOutlook = (counts, now, hasRecall) => {
     laterToday > 0 &&
       `${formatCount(laterToday)} more ${describeDue(lastDueToday, now)}`,
     tomorrow > 0 &&
-      (hasRecall
-        ? `About ${nextDay}, plus any new recall cards`
-        : nextDay),
+      (hasRecall ? `About ${nextDay}, plus any new recall cards` : nextDay),
   ].filter(Boolean);
   if (soon.length > 0) {
     return soon.join(' · ');
