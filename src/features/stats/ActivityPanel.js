@@ -6,6 +6,7 @@ import Choices from '../../components/ui/Choices';
 import Panel from '../../components/ui/Panel';
 import {recentDays} from '../../domain/activity';
 import {formatCount} from '../../domain/text';
+import {SIZE} from '../../theme';
 import {ActivityChart} from './lazyCharts';
 
 const ROW_HEIGHT = 22;
@@ -18,8 +19,11 @@ const SPANS = [14, 30].map(days => ({
 
 const ActivityPanel = ({reviewsByDate, now}) => {
   const [span, setSpan] = useState(14);
-  const [width, setWidth] = useState(0);
-  const {fontScale} = useWindowDimensions();
+  const {width: screenWidth, fontScale} = useWindowDimensions();
+  // A phone's panel spans the screen, so its chart need not wait to be measured.
+  const [width, setWidth] = useState(
+    screenWidth < SIZE.card ? screenWidth - 4 * SIZE.gutter : 0,
+  );
   const rowHeight = ROW_HEIGHT * Math.min(fontScale, LARGEST_SCALE);
   const days = recentDays(reviewsByDate, span, now)
     .reverse()

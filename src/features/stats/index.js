@@ -1,1 +1,2 @@
 export {default as StatsScreen} from './StatsScreen';
+export {preloadCharts} from './lazyCharts';
