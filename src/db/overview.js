@@ -27,13 +27,17 @@ const REVIEWS_BY_DATE = `
 const COMING = `FROM progress p INDEXED BY progress_by_due
   WHERE due_at > $now AND +kind IN (${ACTIVE_KINDS}) AND NOT ${isMisdated('p')}`;
 
+// A following card is often late through no fault of the learner's: it waits for its meaning card.
+const HAS_BACKLOG = `EXISTS (SELECT 1 FROM (${DUE_CARDS})
+  WHERE due_at < $dayStart AND kind NOT IN (SELECT key FROM json_each($followers)))`;
+
 const SELECT_TODAY = `
   SELECT json_object(
     'counts', json_object(
       'learning', ${countWords('learning')},
       'mastered', ${countWords('mastered')},
       'due', (SELECT count(*) FROM (${DUE_CARDS})),
-      'hasBacklog', ${flagOf(`EXISTS (SELECT 1 FROM (${DUE_CARDS}) WHERE due_at < $dayStart)`)},
+      'hasBacklog', ${flagOf(HAS_BACKLOG)},
       'nextDueAt', (SELECT due_at ${COMING} ORDER BY due_at LIMIT 1),
       'laterToday', (SELECT count(*) ${COMING} AND due_at < $dayEnd),
       'lastDueToday', (SELECT max(due_at) ${COMING} AND due_at < $dayEnd),
@@ -120,14 +124,5 @@ export const loadKindTotals = now =>
              FROM progress WHERE status <> 'new' GROUP BY kind)
          LEFT JOIN (SELECT kind, count(*) AS due FROM (${DUE_CARDS}) GROUP BY kind) USING (kind)`,
       dayParams(now),
-    ),
-  );
-
-/** Whether any word's meaning has reached an interval of `days`. */
-export const loadHasInterval = days =>
-  read(db =>
-    db.json(
-      "SELECT EXISTS (SELECT 1 FROM progress WHERE kind = 'meaning' AND interval_days >= ?)",
-      days,
     ),
   );

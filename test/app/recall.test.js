@@ -157,6 +157,17 @@ test('what is coming allows for the recall cards that tomorrow may bring', async
   expect(textOf('due-count')).toBe('2');
 });
 
+test('a recall card that waited for its meaning card is no backlog', async () => {
+  await launchKnowing();
+  disk.db.exec(`INSERT INTO progress (word_id, kind, status, interval_days, due_at)
+    SELECT word_id, 'recall', 'learning', 1, ${NOW - DAY} FROM progress`);
+  await launch();
+  expect([textOf('due-count'), textOf('allowance')]).toEqual([
+    '1',
+    '20 new words left today',
+  ]);
+});
+
 test('Word detail shows each card that has begun, and a reset covers them all', async () => {
   await launchKnowing();
   await tap('review-now');
