@@ -57,14 +57,16 @@ const StatsScreen = ({navigation}) => {
                 reviewsByDate={data.reviewsByDate}
                 now={data.now}
               />
-              <StatusPanel byStatus={data.byStatus} />
             </>
           }
           second={
-            <AfterDrawing>
-              <LevelsPanel byLevel={data.byLevel} />
-              {data.missed.length > 0 && <MissedPanel words={data.missed} />}
-            </AfterDrawing>
+            <>
+              <StatusPanel byStatus={data.byStatus} />
+              <AfterDrawing>
+                <LevelsPanel byLevel={data.byLevel} />
+                {data.missed.length > 0 && <MissedPanel words={data.missed} />}
+              </AfterDrawing>
+            </>
           }
         />
       )}
