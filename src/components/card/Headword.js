@@ -1,6 +1,7 @@
 import {useContext} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {SIZE, TYPE, TYPE_ON_TABLETS} from '../../theme';
+import useIsSideways from '../hooks/useIsSideways';
 import AppText, {LargeType} from '../ui/AppText';
 import Letters from '../words/Letters';
 
@@ -16,8 +17,8 @@ const WRAPS_AT = 32;
 const Headword = ({text, stress, marks, variant = 'headword', ...props}) => {
   const {width, fontScale} = useWindowDimensions();
   const scale = useContext(LargeType) ? TYPE_ON_TABLETS : 1;
-  const room =
-    (Math.min(width, SIZE.card) - MARGINS) / LETTER_WIDTH / fontScale;
+  const cardWidth = Math.min(useIsSideways() ? width / 2 : width, SIZE.card);
+  const room = (cardWidth - MARGINS) / LETTER_WIDTH / fontScale;
   const longestWord = Math.max(...text.split(' ').map(word => word.length));
   const fitting = Math.min(
     TYPE[variant].fontSize * scale,

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import CardFront from '../../components/card/CardFront';
 import CardSurface from '../../components/card/CardSurface';
 import {ANNOUNCED} from '../../services/screenReader';
@@ -24,40 +24,37 @@ const Flashcard = ({compact}) => {
 
   const face = [styles.face, compact && styles.compact];
   return (
-    <View style={styles.slot}>
-      <Swipe enabled={flipped} ratings={card.ratings} onRate={rate}>
-        <Flip
-          flipped={flipped}
-          leavingFace={
-            <CardSurface style={face}>
-              <CardFront card={card} compact={compact} />
-            </CardSurface>
-          }>
-          <CardSurface
-            testID="card"
-            style={face}
-            onPress={flipped ? undefined : flip}>
-            {flipped ? (
-              <CardBack card={card} verdict={verdict} compact={compact} />
-            ) : (
-              <CardFront
-                card={card}
-                compact={compact}
-                actions={<GuideButton tense={card.question.tense} />}
-                termProps={TERM}
-                personProps={PERSON}
-                onPress={flip}
-              />
-            )}
+    <Swipe enabled={flipped} ratings={card.ratings} onRate={rate}>
+      <Flip
+        flipped={flipped}
+        leavingFace={
+          <CardSurface style={face}>
+            <CardFront card={card} compact={compact} />
           </CardSurface>
-        </Flip>
-      </Swipe>
-    </View>
+        }>
+        <CardSurface
+          testID="card"
+          style={face}
+          onPress={flipped ? undefined : flip}>
+          {flipped ? (
+            <CardBack card={card} verdict={verdict} compact={compact} />
+          ) : (
+            <CardFront
+              card={card}
+              compact={compact}
+              actions={<GuideButton tense={card.question.tense} />}
+              termProps={TERM}
+              personProps={PERSON}
+              onPress={flip}
+            />
+          )}
+        </CardSurface>
+      </Flip>
+    </Swipe>
   );
 };
 
 const styles = StyleSheet.create({
-  slot: {flex: 1, maxHeight: 780},
   face: {flex: 1},
   compact: {paddingVertical: 6},
 });

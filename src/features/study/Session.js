@@ -1,6 +1,7 @@
 import {useState} from 'react';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import useIsSideways from '../../components/hooks/useIsSideways';
 import Screen from '../../components/ui/Screen';
 import {useSession} from '../../store/sessionStore';
 import {SIZE} from '../../theme';
@@ -13,15 +14,12 @@ import Summary from './Summary';
 import useFinishedParam from './useFinishedParam';
 import useStudyKeys from './useStudyKeys';
 
-// A phone on its side has no height for buttons under the card.
-const STACKED_FROM = 480;
 // Under these heights, which a keyboard leaves, a card shows only its question or its verdict.
 const COMPACT_UNDER = {stacked: 420, sideways: 260};
 
 const Session = () => {
   const ended = useSession(state => !state.card || state.stopped);
-  const {width, height} = useWindowDimensions();
-  const sideways = height < STACKED_FROM && width > STACKED_FROM;
+  const sideways = useIsSideways();
   const takesTyping = useSession(state => Boolean(state.card?.question.typed));
   const [isShort, setIsShort] = useState(false);
   const compact = isShort && takesTyping;
@@ -61,7 +59,8 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   table: {
     flex: 1,
-    justifyContent: 'center',
+    maxHeight: 920,
+    marginVertical: 'auto',
     gap: 14,
     paddingHorizontal: SIZE.gutter,
     paddingTop: 12,
@@ -69,7 +68,8 @@ const styles = StyleSheet.create({
   },
   sideways: {flexDirection: 'row', paddingBottom: 12},
   compact: {gap: 6, paddingTop: 4, paddingBottom: 4},
-  side: {width: '42%', justifyContent: 'center'},
+  // At least as wide as the six accent keys.
+  side: {width: '42%', minWidth: 284, justifyContent: 'center'},
 });
 
 export default Session;
