@@ -11,7 +11,7 @@ export const startLater = () => {
   setTimeout(later.preload);
   const starting = later.whenLoaded.then(screens => {
     setTimeout(() => screens.Study);
-    setTimeout(() => screens.readTotalsAhead().then(screens.preloadCharts));
+    setTimeout(() => screens.readTotalsAhead());
     return screens.startUpkeep();
   });
   return () => starting.then(stop => stop());

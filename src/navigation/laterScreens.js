@@ -32,7 +32,6 @@ export {WordDetailScreen as WordDetail} from '../features/word-detail';
 
 // These have no route. They are here because Metro moves what two such files share into the launch bundle.
 export {RecoveryScreen as Recovery} from '../features/recovery';
-export {preloadCharts} from '../features/stats';
 export {ReviewReadAhead} from '../features/study';
 export {readTotalsAhead} from '../features/topics';
 export {startUpkeep} from '../store/upkeep';

@@ -1,2 +1,1 @@
 export {default as StatsScreen} from './StatsScreen';
-export {preloadCharts} from './lazyCharts';
