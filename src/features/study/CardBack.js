@@ -72,6 +72,7 @@ const CardBack = ({card: {word, question}, verdict, compact}) => {
         persistentScrollbar
         tabIndex={0}
         keyboardShouldPersistTaps="always"
+        style={styles.scroller}
         contentContainerStyle={[styles.body, compact && styles.compact]}>
         <View style={styles.sides}>
           {verdict && <VerdictLine verdict={verdict} />}
@@ -118,6 +119,8 @@ const CardBack = ({card: {word, question}, verdict, compact}) => {
 };
 
 const styles = StyleSheet.create({
+  // A browser looks no further out than the nearest scroller, and would take a swipe for itself.
+  scroller: {touchAction: 'pan-y'},
   body: {
     flexGrow: 1,
     justifyContent: 'center',
