@@ -222,14 +222,18 @@ test('site data cleared while the tab is open stops the ratings, and none is los
     await app.tap('show-answer', 'rate-good');
     await expect(app.see('problem')).toContainText('Site data was cleared');
   };
+  // Chromium 150 stalls for three seconds over each of the six deleted files.
+  const restart = () => app.see('in-progress-count').waitFor({timeout: 40000});
   await studyUntilSnapshot(app);
   await app.tap('tab-home');
   await clearAndRate();
   await app.tap('restore-snapshot');
+  await restart();
   await expectToStudyOn(app, 5);
 
   await clearAndRate();
   await app.tap('start-afresh', 'dialog-confirm');
+  await restart();
   await expect(app.see('in-progress-count')).toHaveText('0');
 });
 
