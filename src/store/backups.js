@@ -41,10 +41,15 @@ export const makeBackup = async (inTurn, onProgress) => {
   };
 };
 
+let backupsUnderWay = 0;
+
+export const isBackingUp = () => backupsUnderWay > 0;
+
 export const backUp = async onProgress => {
+  backupsUnderWay += 1;
   const {bytes, madeAt} = await read(db =>
     makeBackup(job => job(db), onProgress),
-  );
+  ).finally(() => (backupsUnderWay -= 1));
   await shareFile({
     name: backupName(madeAt),
     mimeType: 'application/octet-stream',

@@ -14,7 +14,7 @@ import {
 } from '../services/backups/snapshots';
 import {checkRoom} from '../services/room';
 import {isStorageCleared} from '../services/storageAccess';
-import {makeBackup} from './backups';
+import {isBackingUp, makeBackup} from './backups';
 import {useLaunchStore} from './launchStore';
 import {recordSave} from './saves';
 import {isStudying} from './sessionStore';
@@ -80,7 +80,7 @@ export const watchOverData = () => {
   // Damage that the learner has put off would come up again with each snapshot.
   let isOver = useLaunchStore.getState().wasInUse;
 
-  const isIdle = () => isAway || !isStudying();
+  const isIdle = () => !isBackingUp() && (isAway || !isStudying());
 
   const snapshotSoon = (delay = QUIET_MS) => {
     clearTimeout(snapshotTimer);

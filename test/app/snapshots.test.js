@@ -111,6 +111,26 @@ test('a change made while one is being taken goes first, and is in it', async ()
   expect(screen.getByTestId('theme-dark')).toBeChecked();
 });
 
+test('the daily one waits for a backup that the learner is making', async () => {
+  await launch();
+  await tap('quick-food');
+  await rate('good');
+  await tap('leave', 'tab-settings');
+  let resume;
+  disk.beforeSql = sql =>
+    !resume &&
+    sql.includes('FILTER (WHERE id IS NULL') &&
+    new Promise(resolve => (resume = resolve));
+  await tap('backup-save');
+  disk.beforeSql = jest.fn();
+  await wait();
+  expect(disk.beforeSql).not.toHaveBeenCalled();
+  resume();
+  await pass();
+  await wait();
+  expect(await reviewsKept()).toEqual([1]);
+});
+
 test('short of room, older snapshots go and no new one is taken', async () => {
   for (const day of [0, 1]) {
     await launchOnDay(day);
