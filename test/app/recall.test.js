@@ -159,7 +159,8 @@ test('what is coming allows for the recall cards that tomorrow may bring', async
 
 test('a recall card that waited for its meaning card is no backlog', async () => {
   await launchKnowing();
-  disk.db.exec(`INSERT INTO progress (word_id, kind, status, interval_days, due_at)
+  disk.db
+    .exec(`INSERT INTO progress (word_id, kind, status, interval_days, due_at)
     SELECT word_id, 'recall', 'learning', 1, ${NOW - DAY} FROM progress`);
   await launch();
   expect([textOf('due-count'), textOf('allowance')]).toEqual([
