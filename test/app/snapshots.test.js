@@ -38,6 +38,20 @@ const rateOne = async () => {
   await wait();
 };
 
+/** Rates a card and opens Settings. The next backup or snapshot waits midway for the returned function. */
+const stallNextBackup = async () => {
+  await launch();
+  await tap('quick-food');
+  await rate('good');
+  await tap('leave', 'tab-settings');
+  let resume;
+  disk.beforeSql = sql =>
+    !resume &&
+    sql.includes('FILTER (WHERE id IS NULL') &&
+    new Promise(resolve => (resume = resolve));
+  return () => resume();
+};
+
 afterEach(() => jest.restoreAllMocks());
 
 test('one snapshot is taken on a day with changes, and three are kept', async () => {
@@ -90,15 +104,7 @@ test('none is taken under a moving finger, unless the app is put away', async ()
 });
 
 test('a change made while one is being taken goes first, and is in it', async () => {
-  await launch();
-  await tap('quick-food');
-  await rate('good');
-  await tap('leave', 'tab-settings');
-  let resume;
-  disk.beforeSql = sql =>
-    !resume &&
-    sql.includes('FILTER (WHERE id IS NULL') &&
-    new Promise(resolve => (resume = resolve));
+  const resume = await stallNextBackup();
   await wait();
   await tap('theme-dark');
   resume();
@@ -112,15 +118,7 @@ test('a change made while one is being taken goes first, and is in it', async ()
 });
 
 test('the daily one waits for a backup that the learner is making', async () => {
-  await launch();
-  await tap('quick-food');
-  await rate('good');
-  await tap('leave', 'tab-settings');
-  let resume;
-  disk.beforeSql = sql =>
-    !resume &&
-    sql.includes('FILTER (WHERE id IS NULL') &&
-    new Promise(resolve => (resume = resolve));
+  const resume = await stallNextBackup();
   await tap('backup-save');
   disk.beforeSql = jest.fn();
   await wait();
